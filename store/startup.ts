@@ -1,0 +1,14 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** `failed` means that storage could not be read. Nothing is written until a retry succeeds. */
+type StartupStatus = 'loading' | 'ready' | 'failed';
+
+export const startupSlice = createSlice({
+  name: 'startup',
+  initialState: 'loading' as StartupStatus,
+  reducers: {
+    startupStatusChanged: (_status, { payload }: PayloadAction<StartupStatus>) => payload,
+  },
+});
+
+export const { startupStatusChanged } = startupSlice.actions;
