@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { BAND_FREQUENCIES_HZ, bandSchema } from '@/lib/hearing/bands';
 import { createRangeSchema, idSchema, nameSchema } from '@/lib/settings/fieldSchemas';
 
+export const MAX_AMPLITUDE = 255;
+
 export const BLINK_LIMITS = {
   onMs: { min: 50, max: 2000 },
   offMs: { min: 50, max: 2000 },
@@ -13,7 +15,7 @@ export const VIBRATION_LIMITS = {
   segmentCount: { min: 1, max: 20 },
   onMs: { min: 20, max: 2000 },
   offMs: { min: 0, max: 2000 },
-  amplitude: { min: 1, max: 255 },
+  amplitude: { min: 1, max: MAX_AMPLITUDE },
 } as const;
 
 export const TONE_LIMITS = {
@@ -30,6 +32,7 @@ export const blinkPatternSchema = z.object({
   maxDurationMs: createRangeSchema(BLINK_LIMITS.maxDurationMs),
 });
 export type BlinkPattern = z.infer<typeof blinkPatternSchema>;
+export type BlinkTiming = Omit<BlinkPattern, 'id' | 'name'>;
 
 const segmentSchema = z.object({
   onMs: createRangeSchema(VIBRATION_LIMITS.onMs),
@@ -48,6 +51,7 @@ export const vibrationPatternSchema = z.object({
   intensity: z.number().min(0).max(1),
 });
 export type VibrationPattern = z.infer<typeof vibrationPatternSchema>;
+export type VibrationRhythm = Omit<VibrationPattern, 'id' | 'name'>;
 
 export const toneSchema = z
   .object({
@@ -64,3 +68,4 @@ export const toneSchema = z
     error: 'frequencyHz must be the frequency of band',
   });
 export type Tone = z.infer<typeof toneSchema>;
+export type ToneOptions = Omit<Tone, 'id' | 'frequencyHz'>;

@@ -1,1 +1,4 @@
-export const patterns = {} as const;
+export const patterns = {
+  toneSaveFailed:
+    'An alert sound could not be saved. Free some storage space; Beckon will try again.',
+} as const;

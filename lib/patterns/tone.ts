@@ -1,0 +1,30 @@
+import { BAND_FREQUENCIES_HZ, type Band } from '@/lib/hearing/bands';
+import type { HearingProfile } from '@/lib/hearing/schema';
+import { DEFAULT_TONE } from './presets';
+import type { Tone, ToneOptions } from './schema';
+import type { ToneCycle } from './toneKey';
+
+const BEEP_GAP_MS = 200;
+
+function formatToneId({ band, beepMs, beeps, followsBestBand }: ToneOptions): string {
+  return `tone-${band}-${beepMs}-${beeps}-${followsBestBand ? 'best' : 'fixed'}`;
+}
+
+/**
+ * The id derives from the options, so a stored tone never changes: routing rules can share one,
+ * and editing a rule's tone cannot affect another rule.
+ */
+export function createTone(options: ToneOptions): Tone {
+  const id = formatToneId(options);
+  if (id === formatToneId(DEFAULT_TONE)) return DEFAULT_TONE;
+  const { band, beepMs, beeps, followsBestBand } = options;
+  return { id, band, frequencyHz: BAND_FREQUENCIES_HZ[band], beepMs, beeps, followsBestBand };
+}
+
+export function resolveBand(tone: ToneOptions, profile: HearingProfile | null): Band {
+  return tone.followsBestBand ? (profile?.bestBand ?? tone.band) : tone.band;
+}
+
+export function createBeepCycle(band: Band, beepMs: number): ToneCycle {
+  return { frequencyHz: BAND_FREQUENCIES_HZ[band], onMs: beepMs, offMs: BEEP_GAP_MS };
+}
