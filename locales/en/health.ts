@@ -1,1 +1,84 @@
-export const health = {} as const;
+export const health = {
+  problems: {
+    accessRevoked: {
+      title: 'Alerts have stopped',
+      description: 'Notification access was turned off, so Beckon can’t see your notifications.',
+      notice: 'Notification access is off. Tap to turn it back on.',
+      ended: 'Alerts were off {{interval}}: notification access was turned off.',
+    },
+    listenerDisconnected: {
+      title: 'Alerts have stopped',
+      description: 'Android stopped passing your notifications to Beckon.',
+      notice: 'Android stopped passing your notifications to Beckon. Tap to fix it.',
+      ended: 'Alerts were off {{interval}}: Android wasn’t passing notifications to Beckon.',
+    },
+    serviceStopped: {
+      title: 'Alerts may stop',
+      description: 'The background service isn’t running, so Android may close Beckon at any time.',
+      notice: 'Beckon’s background service isn’t running. Tap to start it.',
+      ended: 'The background service was off {{interval}}.',
+    },
+    bootReceiverDisabled: {
+      title: 'Alerts may stop',
+      description: 'Beckon isn’t allowed to start by itself after the phone restarts.',
+      notice: 'Beckon can’t start by itself after the phone restarts. Tap to fix it.',
+      ended: 'Starting after a restart was blocked {{interval}}.',
+    },
+  },
+  hardwareNotice: {
+    torch: 'The flash didn’t work',
+    vibrator: 'Vibration didn’t work',
+    both: 'The flash and vibration didn’t work',
+    body: 'You may have missed an alert. Tap to test your phone.',
+  },
+  stalled: {
+    title: 'Alerts have stopped',
+    body: 'Beckon isn’t responding. Tap to open it and get your alerts back.',
+  },
+  channels: {
+    summary: 'Missed alert summaries',
+    error: 'Problems with alerts',
+    service: 'Beckon is running',
+    stalled: 'Beckon isn’t responding',
+    probe: 'Self-test',
+  },
+  service: {
+    starting: 'Beckon is starting',
+    watching_zero: 'No apps chosen yet',
+    watching_one: 'Watching 1 app',
+    watching_other: 'Watching {{count}} apps',
+    context: 'Context: {{context}}',
+    quiet: 'Context: {{context}}. Quiet for now, so only critical alerts get through.',
+    alerting: 'Alert from {{apps}}',
+    reminding: 'Repeating until seen: {{apps}}',
+    stopHint: 'Tap Stop once you’ve seen it.',
+    stop: 'Stop',
+  },
+  log: {
+    interval: 'from {{start}} to {{end}} ({{duration}})',
+    downtime: 'Alerts were off {{interval}}: Beckon wasn’t running.',
+    estimatedDowntime: 'Alerts may have been off {{interval}}: Beckon wasn’t running.',
+    serviceStopped: 'The background service was stopped.',
+    torchError: 'The flash didn’t switch off properly, so Beckon forced it off.',
+    restart: {
+      reboot: 'Beckon started after the phone restarted.',
+      crash: 'Beckon restarted after a crash.',
+      notResponding: 'Beckon restarted after it stopped responding.',
+      lowMemory: 'Beckon restarted after the phone ran low on memory.',
+      stoppedByUser: 'Beckon restarted after it was force-stopped or swiped away.',
+      stoppedBySystem: 'Beckon restarted after Android closed it.',
+      permissionChange: 'Beckon restarted after a permission changed.',
+      appUpdate: 'Beckon restarted after an update.',
+      unknown: 'Beckon restarted. Android gave no reason.',
+    },
+  },
+  duration: {
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  },
+  selfTest: {
+    probeTitle: 'Beckon self-test',
+  },
+} as const;
