@@ -3,7 +3,9 @@ import { idSchema, timestampSchema } from '@/lib/settings/fieldSchemas';
 import { bandSchema } from './bands';
 
 export const TEST_FREQUENCIES_HZ = [250, 500, 1000, 2000, 4000, 8000] as const;
+export type TestFrequencyHz = (typeof TEST_FREQUENCIES_HZ)[number];
 export const EARS = ['right', 'left'] as const;
+export type Ear = (typeof EARS)[number];
 export const THRESHOLD_RANGE = { min: -10, max: 120 } as const;
 
 /** A blank cell has no threshold. After a calibration, `dbHL` holds a relative level. */
