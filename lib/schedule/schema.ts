@@ -3,7 +3,9 @@ import { idSchema, keywordListSchema, nameSchema } from '@/lib/settings/fieldSch
 
 export const DEFAULT_CONTEXT_ID = 'default';
 export const CONTEXT_COLOURS = ['plum', 'coral', 'violet', 'teal', 'green', 'amber'] as const;
+export type ContextColour = (typeof CONTEXT_COLOURS)[number];
 export const QUIET_HOURS_MODES = ['inherit', 'always', 'never'] as const;
+export type QuietHoursMode = (typeof QUIET_HOURS_MODES)[number];
 export const MAX_TIME_TRIGGER_COUNT = 20;
 
 /** 0 is Sunday. */
