@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { getLocalTime } from '@/lib/schedule/localTime';
 import type { Settings } from '@/lib/settings/schema';
 
 export const BACKUP_FORMAT = 'beckon-settings';
@@ -18,5 +18,5 @@ export function formatBackup(settings: Settings, appVersion: string, time: numbe
 }
 
 export function formatBackupFileName(time: number, zone: string): string {
-  return `beckon-settings-${DateTime.fromMillis(time, { zone }).toISODate()}.json`;
+  return `beckon-settings-${getLocalTime(time, zone).date}.json`;
 }

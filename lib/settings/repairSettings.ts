@@ -2,7 +2,8 @@ import { nanoid } from '@reduxjs/toolkit';
 import { createDefaultRoutingRule } from '@/lib/routing/defaults';
 import type { AppRule, RoutingRule } from '@/lib/routing/schema';
 import { DEFAULT_CONTEXT_ID } from '@/lib/schedule/schema';
-import { collectIds, listPatternReferences } from './patternReferences';
+import { getFeaturePackage } from '@/lib/urgency/featureKey';
+import { collectIds, listPatternFields } from './patternFields';
 import { DEFAULT_SETTINGS, type Settings } from './schema';
 
 interface RepairResult {
@@ -11,7 +12,10 @@ interface RepairResult {
   repairedAppRules: AppRule[];
 }
 
-/** Restores the invariants of settings that have lost records, so that every app rule alerts. */
+/**
+ * Restores the invariants of settings that have lost records, so that every app rule alerts. What
+ * belonged to a missing app rule or context is dropped.
+ */
 export function repairSettings(settings: Settings): RepairResult {
   const contexts = settings.contexts.some(({ id }) => id === DEFAULT_CONTEXT_ID)
     ? settings.contexts
@@ -23,14 +27,14 @@ export function repairSettings(settings: Settings): RepairResult {
 
   const appRuleIds = collectIds(settings.appRules);
   const contextIds = collectIds(contexts);
-  const references = listPatternReferences(settings);
+  const patternFields = listPatternFields(settings);
   const idsWithoutDefaultRule = new Set(appRuleIds);
   const repairedIds = new Set<string>();
   const routingRules: RoutingRule[] = [];
   for (let rule of settings.routingRules) {
     if (!appRuleIds.has(rule.appRuleId) || !contextIds.has(rule.contextId)) continue;
     if (rule.contextId === DEFAULT_CONTEXT_ID) idsWithoutDefaultRule.delete(rule.appRuleId);
-    for (const { field, validIds, defaultId } of references) {
+    for (const { field, validIds, defaultId } of patternFields) {
       if (validIds.has(rule[field])) continue;
       rule = { ...rule, [field]: defaultId };
       repairedIds.add(rule.appRuleId);
@@ -42,8 +46,13 @@ export function repairSettings(settings: Settings): RepairResult {
     repairedIds.add(appRuleId);
   }
 
+  const packageNames = new Set(settings.appRules.map(({ packageName }) => packageName));
+  const classifierWeights = settings.classifierWeights.filter(({ featureKey }) =>
+    packageNames.has(getFeaturePackage(featureKey)),
+  );
+
   return {
-    settings: { ...settings, contexts, quietHours, routingRules },
+    settings: { ...settings, contexts, quietHours, routingRules, classifierWeights },
     repairedAppRules: settings.appRules.filter(({ id }) => repairedIds.has(id)),
   };
 }

@@ -1,5 +1,6 @@
+import { DAY_MS } from '@/lib/schedule/interval';
 import type { Clock } from '@/ports/clock';
-import { DAY_MS, listLogRows, LOG_PREFIX } from './logRows';
+import { listLogRows, LOG_PREFIX } from './logRows';
 import type { RecordStore } from './recordStore';
 import { INVALID_RECORD_PREFIX } from './rowFormat';
 

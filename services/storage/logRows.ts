@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { logEntrySchema, type LogEntry } from '@/lib/activity/schema';
+import { DAY_MS } from '@/lib/schedule/interval';
 import type { RecordStore } from './recordStore';
 
 export const LOG_PREFIX = 'log/';
 export const CHUNK_ENTRY_COUNT = 50;
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** An entry that lists hundreds of keywords must not take a chunk near the 2 MB row limit. */
 const MAX_CHUNK_KEYWORD_COUNT = 500;

@@ -7,7 +7,7 @@ import { BLINK_PRESET_IDS, VIBRATION_PRESET_IDS } from '@/lib/patterns/presets';
 import type { Settings } from './schema';
 
 /** A field of a routing rule that names a preset or one of the user's own patterns. */
-export interface PatternReference {
+export interface PatternField {
   field: 'blinkPatternId' | 'vibrationPatternId' | 'toneId';
   validIds: Set<string>;
   defaultId: string;
@@ -17,7 +17,7 @@ export function collectIds(records: { id: string }[], presetIds: string[] = []):
   return new Set([...presetIds, ...records.map(({ id }) => id)]);
 }
 
-export function listPatternReferences(settings: Settings): PatternReference[] {
+export function listPatternFields(settings: Settings): PatternField[] {
   return [
     {
       field: 'blinkPatternId',
