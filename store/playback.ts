@@ -19,6 +19,8 @@ export interface PlaybackActivity {
 interface PlaybackState extends PlaybackActivity {
   /** The labels of the apps that have a "repeat until seen" reminder pending. */
   reminderLabels: string[];
+  /** Why a channel of a test last failed to play. A new object for each failure. */
+  testFailure: { message: string } | null;
 }
 
 const initialState: PlaybackState = {
@@ -26,6 +28,7 @@ const initialState: PlaybackState = {
   appLabels: [],
   test: null,
   reminderLabels: [],
+  testFailure: null,
 };
 
 export const playbackSlice = createSlice({
@@ -35,10 +38,13 @@ export const playbackSlice = createSlice({
     playbackActivityChanged(playback, { payload }: PayloadAction<PlaybackActivity>) {
       Object.assign(playback, payload);
     },
+    testSkipped(playback, { payload: message }: PayloadAction<string>) {
+      playback.testFailure = { message };
+    },
     remindersChanged(playback, { payload }: PayloadAction<string[]>) {
       playback.reminderLabels = payload;
     },
   },
 });
 
-export const { playbackActivityChanged, remindersChanged } = playbackSlice.actions;
+export const { playbackActivityChanged, remindersChanged, testSkipped } = playbackSlice.actions;

@@ -1,6 +1,7 @@
-const IGNORED_CHARACTERS = /[\u0300-\u036f\p{Cf}]/gu;
+/** Combining accents, variation selectors (which follow many emoji) and format characters. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\ufe00-\ufe0f]|\p{Cf}/gu;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
-const NON_ASCII = /[^\x20-\x7e]/;
+const NON_ASCII = /[^\n\x20-\x7e]/;
 
 /** The form in which keywords, notification text and search terms are compared. */
 export function normalizeText(text: string): string {

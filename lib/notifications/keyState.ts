@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import type { PostText } from './postText';
+
+export const MAX_RINGING_MS = 2 * 60_000;
+/** Apps cancel and repost chats, so a removed key's message ids are kept this long. */
+export const MESSAGE_RETENTION_MS = 24 * 60 * 60_000;
+/** Twice the 25 messages that Android keeps in one notification. */
+export const MAX_MESSAGE_ID_COUNT = 50;
+
+const showingPostSchema = z.object({
+  postTime: z.number(),
+  whenTime: z.number(),
+  category: z.string().nullable(),
+  importance: z.number(),
+  /** The user's critical keywords that the post matched. */
+  criticalKeywords: z.array(z.string()),
+  lastEventAt: z.number().nullable(),
+  /** When the key started ringing; null while it is not ringing. */
+  ringingSince: z.number().nullable(),
+  /** Beckon repeats the pattern for this ringing: it fired, and the user has not stopped it. */
+  isRepeating: z.boolean(),
+});
+export type ShowingPost = z.infer<typeof showingPostSchema>;
+
+/** The stored part of a notification key's state. It holds nothing that the app wrote. */
+export const storedKeyStateSchema = z.object({
+  updatedAt: z.number(),
+  messageIds: z.array(z.string()),
+  /** Null after the notification's removal. */
+  post: showingPostSchema.nullable(),
+});
+export type StoredKeyState = z.infer<typeof storedKeyStateSchema>;
+
+/** `text` and `parentGroupKey` are never stored; after a restart, the replay supplies them. */
+export interface KeyState extends StoredKeyState {
+  text?: PostText;
+  /** The group of a child notification. */
+  parentGroupKey?: string;
+}
+
+export function toStoredKeyState({ updatedAt, messageIds, post }: KeyState): StoredKeyState {
+  return { updatedAt, messageIds, post };
+}
+
+/** The state that outlives a removal, or null when nothing does. */
+export function toRemovedKeyState({ messageIds }: KeyState, now: number): KeyState | null {
+  return messageIds.length > 0 ? { updatedAt: now, messageIds, post: null } : null;
+}
+
+export function isExpiredKeyState(state: KeyState, now: number): boolean {
+  return state.post === null && now - state.updatedAt >= MESSAGE_RETENTION_MS;
+}
+
+export function getRemainingRingingMs({ ringingSince }: ShowingPost, now: number): number {
+  if (ringingSince === null) return 0;
+  return Math.min(MAX_RINGING_MS, Math.max(0, ringingSince + MAX_RINGING_MS - now));
+}
+
+export function withPostChanges(state: KeyState, changes: Partial<ShowingPost>): KeyState {
+  return { ...state, post: state.post && { ...state.post, ...changes } };
+}

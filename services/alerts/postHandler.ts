@@ -1,0 +1,144 @@
+import { isOngoingPost, isRingingPost } from '@/lib/notifications/classifyPost';
+import { filterPost, seedKeyState, type FilterInput } from '@/lib/notifications/filterPost';
+import {
+  getRemainingRingingMs,
+  toRemovedKeyState,
+  withPostChanges,
+  type KeyState,
+} from '@/lib/notifications/keyState';
+import type { PostedNotification } from '@/lib/notifications/postedNotification';
+import type { AppRule } from '@/lib/routing/schema';
+import type { Playback } from '@/services/playback/playback';
+import type { ServiceDependencies } from '@/services/service';
+import { postIgnored } from '@/store/appActivity';
+import { selectEffectiveRoutingRule } from '@/store/ruleSelectors';
+import { createAppAlert } from './appAlert';
+import type { KeyAddress, KeyStateStore } from './keyStateStore';
+import type { Reminders } from './reminders';
+import { createRouter, type AlertSchedule } from './router';
+
+/** A post from an app that has a rule. */
+export interface RulePost extends KeyAddress {
+  post: PostedNotification;
+  appRule: AppRule;
+  hasFallbackPlayed: boolean;
+}
+
+/** Applies one post or removal to its key's state, playback and reminder. */
+export interface PostHandler {
+  handlePost(rulePost: RulePost): void;
+  handleRemoval(address: KeyAddress, isByUser: boolean): void;
+  /** Records a replayed post that was handled earlier or predates its rule, without alerting. */
+  seedPost(rulePost: RulePost): void;
+  /** Repeats the pattern again for a call that is still ringing after a restart. */
+  resumeRinging(rulePost: RulePost): void;
+}
+
+interface Collaborators {
+  playback: Playback;
+  schedule: AlertSchedule;
+  keyStates: KeyStateStore;
+  reminders: Reminders;
+}
+
+function isRingingState(state: KeyState | undefined): boolean {
+  return (state?.post?.ringingSince ?? null) !== null;
+}
+
+export function createPostHandler(
+  dependencies: ServiceDependencies,
+  { playback, schedule, keyStates, reminders }: Collaborators,
+): PostHandler {
+  const { store } = dependencies;
+  const { clock } = dependencies.ports;
+  const router = createRouter(dependencies, playback, schedule);
+
+  function createFilterInput(rulePost: RulePost): FilterInput {
+    const { post, appRule } = rulePost;
+    return {
+      post,
+      previous: keyStates.getState(rulePost),
+      keywordLists: appRule,
+      hasShowingChild: post.isGroupSummary && keyStates.hasShowingChild(appRule.id, post.groupKey),
+      now: clock.getTime(),
+    };
+  }
+
+  function endRinging(keyHash: string): void {
+    playback.removeAlerts(({ app }) => app?.keyHash === keyHash && app.isRinging);
+  }
+
+  function handlePost(rulePost: RulePost): void {
+    const { post, appRule, appRuleId, keyHash } = rulePost;
+    const input = createFilterInput(rulePost);
+    const { ignoreReason, matches, hasNewReply, state } = filterPost(input);
+    const isRinging = isRingingPost(post);
+    const hasStoppedRinging = isRingingState(input.previous) && !isRinging;
+    if (hasStoppedRinging) endRinging(keyHash);
+
+    const event = ignoreReason === null ? router.routeEvent({ ...rulePost, matches }) : null;
+    const hasFired = event?.action === 'fired';
+    const startsRepeating = hasFired && isRinging && appRule.repeatsWhileRinging;
+    keyStates.setState(
+      rulePost,
+      startsRepeating ? withPostChanges(state, { isRepeating: true }) : state,
+    );
+
+    const isCallInProgress = !isRinging && (post.callType !== null || isOngoingPost(post));
+    if (event || !isCallInProgress) reminders.inheritReminder(rulePost, event !== null);
+    if (hasNewReply || (hasStoppedRinging && isCallInProgress)) reminders.endReminder(keyHash);
+    if (hasFired) {
+      const { contextId, urgency } = event;
+      const isAllowedByDnd = store.getState().device.isDndOn && !post.isBlockedByDnd;
+      reminders.startReminder(keyHash, { appRuleId, contextId, urgency, isAllowedByDnd });
+    }
+    if (ignoreReason !== null) {
+      store.dispatch(postIgnored({ appRuleId, at: input.now, reason: ignoreReason }));
+    }
+  }
+
+  function handleRemoval(address: KeyAddress, isByUser: boolean): void {
+    const { keyHash } = address;
+    if (isByUser) {
+      playback.removeAlerts(({ app }) => app?.keyHash === keyHash);
+      reminders.endReminder(keyHash);
+    } else {
+      // Apps cancel and repost, so a one-shot pattern plays on.
+      endRinging(keyHash);
+      reminders.releaseReminder(keyHash);
+    }
+    const state = keyStates.getState(address);
+    if (state?.post) keyStates.setState(address, toRemovedKeyState(state, clock.getTime()));
+  }
+
+  function seedPost(rulePost: RulePost): void {
+    const input = createFilterInput(rulePost);
+    const state = seedKeyState(input);
+    if (state !== input.previous) keyStates.setState(rulePost, state);
+  }
+
+  function resumeRinging(rulePost: RulePost): void {
+    const { appRule, keyHash } = rulePost;
+    const showingPost = keyStates.getState(rulePost)?.post;
+    if (!showingPost?.isRepeating) return;
+    const remainingMs = getRemainingRingingMs(showingPost, clock.getTime());
+    const isPlaying = playback.listAlerts().some(({ app }) => app?.keyHash === keyHash);
+    const state = store.getState();
+    const { contextId } = schedule.getCurrentSchedule();
+    const routingRule = selectEffectiveRoutingRule(state, appRule.id, contextId);
+    if (remainingMs === 0 || isPlaying || !routingRule) return;
+    playback.playAlert(
+      createAppAlert({
+        appRule,
+        routingRule,
+        keyHash,
+        settings: state.settings,
+        urgency: showingPost.criticalKeywords.length > 0 ? 'critical' : 'high',
+        isRinging: true,
+        repeatsUntil: clock.getMonotonicTime() + remainingMs,
+      }),
+    );
+  }
+
+  return { handlePost, handleRemoval, seedPost, resumeRinging };
+}
