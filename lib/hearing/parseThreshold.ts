@@ -1,9 +1,9 @@
 import { parseQuantity } from '@/lib/patterns/parseQuantity';
 import { THRESHOLD_RANGE, type Threshold } from './schema';
 
-export type ThresholdProblem = 'notANumber' | 'outOfRange';
+type ThresholdProblem = 'notANumber' | 'outOfRange';
 /** `dbHL` is null for a blank cell. */
-export type ParsedThreshold = { dbHL: Threshold['dbHL'] | null } | { problem: ThresholdProblem };
+type ParsedThreshold = { dbHL: Threshold['dbHL'] | null } | { problem: ThresholdProblem };
 
 const NO_RESPONSE_PATTERN = /^(nr|n\/r|no\s*response)$/i;
 const LEVEL_UNITS = ['', 'db', 'dbhl', 'hl'];
