@@ -47,9 +47,11 @@ export function createCalendarCache(dependencies: ServiceDependencies): Calendar
       .listEvents(read.startedAt, read.startedAt + READ_AHEAD_MS)
       .catch(() => null);
     if (read !== latestRead) return;
-    if (events) applyIntervals(matchCalendarEvents(events, store.getState().settings.contexts));
-    else if (!hasLoggedFailure)
+    if (events) {
+      applyIntervals(matchCalendarEvents(events, store.getState().settings.contexts));
+    } else if (!hasLoggedFailure) {
       log.append({ type: 'error', message: t('schedule.log.calendarFailed') });
+    }
     hasLoggedFailure = events === null;
   }
 

@@ -6,17 +6,16 @@ import {
   sortHeldApps,
   type HeldApp,
 } from '@/lib/schedule/heldApp';
-import type { Unsubscribe } from '@/ports/unsubscribe';
 import type { ServiceDependencies } from '@/services/service';
+import { createSnapshotPublisher, type SnapshotSource } from '@/services/storage/snapshotSource';
 import { selectAppRulesByPackage } from '@/store/ruleSelectors';
 
 const KEY_PREFIX = 'held/';
 
 /** The unreviewed alerts, as one record per app, so that holding an alert writes one small row. */
 export interface HeldAlerts {
-  subscribe(listener: () => void): Unsubscribe;
   /** The app with the most recent alert comes first. */
-  getSnapshot(): readonly HeldApp[];
+  apps: SnapshotSource<readonly HeldApp[]>;
   loadApps(): Promise<void>;
   addAlert(event: NotificationEvent): void;
   /** `summarizedApps` is the snapshot that the summary was built from. */
@@ -25,14 +24,8 @@ export interface HeldAlerts {
 }
 
 export function createHeldAlerts({ store, records }: ServiceDependencies): HeldAlerts {
-  const listeners = new Set<() => void>();
   let appsByPackage = new Map<string, HeldApp>();
-  let snapshot: HeldApp[] | null = null;
-
-  function notifyListeners(): void {
-    snapshot = null;
-    listeners.forEach((listener) => listener());
-  }
+  const apps = createSnapshotPublisher(() => sortHeldApps(appsByPackage.values()));
 
   function saveApp(app: HeldApp): void {
     appsByPackage.set(app.packageName, app);
@@ -40,16 +33,11 @@ export function createHeldAlerts({ store, records }: ServiceDependencies): HeldA
   }
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-
-    getSnapshot: () => (snapshot ??= sortHeldApps(appsByPackage.values())),
+    apps,
 
     async loadApps() {
       appsByPackage = await records.readRecords(KEY_PREFIX, heldAppSchema);
-      notifyListeners();
+      apps.publishChange();
     },
 
     addAlert({ packageName, receivedAt, reason, urgency, isRinging, category }) {
@@ -62,7 +50,7 @@ export function createHeldAlerts({ store, records }: ServiceDependencies): HeldA
       };
       const app = { packageName, label: label ?? packageName };
       saveApp(addHeldAlert(appsByPackage.get(packageName), app, alert));
-      notifyListeners();
+      apps.publishChange();
     },
 
     markSummarized(summarizedApps) {
@@ -74,14 +62,15 @@ export function createHeldAlerts({ store, records }: ServiceDependencies): HeldA
           unsummarizedCount: Math.max(0, app.unsummarizedCount - unsummarizedCount),
         });
       }
-      notifyListeners();
+      apps.publishChange();
     },
 
     removeAllApps() {
-      for (const packageName of appsByPackage.keys())
+      for (const packageName of appsByPackage.keys()) {
         records.removeRecord(KEY_PREFIX + packageName);
+      }
       appsByPackage.clear();
-      notifyListeners();
+      apps.publishChange();
     },
   };
 }

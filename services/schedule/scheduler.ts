@@ -23,7 +23,7 @@ export interface Scheduler extends Service {
   /** Lifts the current or else the next span of quiet hours; an endless one for 24 hours. */
   skipQuietHours(): void;
   holdAlert(event: NotificationEvent): void;
-  heldAlerts: Pick<HeldAlerts, 'subscribe' | 'getSnapshot'>;
+  heldApps: HeldAlerts['apps'];
   /** Clears the held alerts, together with their posted or planned summary. */
   markReviewed(): void;
 }
@@ -69,7 +69,7 @@ export function createScheduler(dependencies: ServiceDependencies, playback: Pla
 
   return {
     getCurrentSchedule,
-    heldAlerts,
+    heldApps: heldAlerts.apps,
 
     load() {
       // Not awaited: until this read finishes, the stored intervals route the first alerts.

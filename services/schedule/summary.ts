@@ -33,7 +33,7 @@ export function createSummary(
   let hasLoggedFailure = false;
 
   function listUnsummarizedApps(): HeldApp[] {
-    return heldAlerts.getSnapshot().filter(({ unsummarizedCount }) => unsummarizedCount > 0);
+    return heldAlerts.apps.getSnapshot().filter(({ unsummarizedCount }) => unsummarizedCount > 0);
   }
 
   function savePendingSummary(summary: PendingSummary | null): void {
