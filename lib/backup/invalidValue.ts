@@ -9,6 +9,7 @@ import type {
 
 const MAX_QUOTED_LENGTH = 48;
 
+const SIZED_TYPES = ['string', 'array'] as const;
 const LIMIT_PROBLEMS = {
   too_small: { string: 'tooShort', array: 'tooFew', number: 'belowMinimum' },
   too_big: { string: 'tooLong', array: 'tooMany', number: 'aboveMaximum' },
@@ -38,8 +39,7 @@ function classifyIssue(issue: z.core.$ZodIssue): ValueProblem {
       return { type: 'notAllowed', options: issue.values.map(String).join(', ') };
     case 'too_small':
     case 'too_big': {
-      const origin =
-        issue.origin === 'string' || issue.origin === 'array' ? issue.origin : 'number';
+      const origin = SIZED_TYPES.find((type) => type === issue.origin) ?? 'number';
       const limit = Number(issue.code === 'too_small' ? issue.minimum : issue.maximum);
       return { type: LIMIT_PROBLEMS[issue.code][origin], limit };
     }
