@@ -1,1 +1,36 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  title: 'See it, feel it, hear it',
+  privacy: 'Beckon has no internet access. Your notifications never leave this phone.',
+  continue: 'Continue',
+  permissionsTitle: 'Permissions',
+  required: 'Needed to start',
+  optional: 'For alerts you can rely on',
+  grant: 'Grant',
+  grantLabel: 'Grant {{permission}}',
+  granted: 'Granted',
+  missing: 'Missing',
+  openFailed: 'That settings page didn’t open. Find Beckon under Apps in your phone’s Settings.',
+  permissions: {
+    notificationAccess: { title: 'Notification access', reason: 'To know when an app alerts you' },
+    postNotifications: { title: 'Post notifications', reason: 'To tell you if something stops' },
+    exactAlarms: { title: 'Exact alarms', reason: 'Ends quiet hours on time' },
+    batteryExemption: { title: 'Battery exemption', reason: 'Keeps working while asleep' },
+    dndAccess: { title: 'Do Not Disturb access', reason: 'Lets warnings through' },
+    calendar: { title: 'Calendar', reason: 'Switches context for events' },
+    vibration: { title: 'Vibration', reason: 'Plays your patterns' },
+  },
+  missingOptional: {
+    title: 'You can grant these later',
+    exactAlarms: 'Without exact alarms, reminders and summaries can come late.',
+    batteryExemption: 'Without the battery exemption, Android may stop Beckon while you sleep.',
+    dndAccess: 'Without Do Not Disturb access, a warning that alerts have stopped can be hidden.',
+    calendar: 'Without the calendar, events can’t switch your context.',
+    vibration: 'Without vibration, only the flash and sound can alert you.',
+  },
+  restrictedSettings: {
+    title: 'Is the switch greyed out?',
+    body: 'Android restricts apps that weren’t installed from a store. Try the switch once, then open App info, tap the ⋮ menu and choose “Allow restricted settings”.',
+    action: 'Open App info',
+  },
+  firstUnlock: 'After the phone restarts, unlock it once. Alerts resume from that first unlock.',
+} as const;

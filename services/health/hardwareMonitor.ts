@@ -11,6 +11,9 @@ const FLAG_BY_CHANNEL: Partial<Record<Channel, HardwareFlag>> = {
   vibration: 'vibratorOk',
 };
 
+/** A flash whose torch would not switch off ends as `completed`, just after its `torchError`. */
+const MIN_RECOVERY_DELAY_MS = 250;
+
 export interface HardwareMonitor {
   recordOutcome(channel: Channel, outcome: PlaybackOutcome): void;
   recordTorchError(): void;
@@ -25,6 +28,7 @@ export function createHardwareMonitor({
   log,
 }: ServiceDependencies): HardwareMonitor {
   let notifiedAt = -Infinity;
+  let torchErrorAt = -Infinity;
 
   function updateNotice(): void {
     const { torchOk, vibratorOk } = store.getState().health;
@@ -53,6 +57,7 @@ export function createHardwareMonitor({
 
   function recordSuccess(flag: HardwareFlag): void {
     if (store.getState().health[flag]) return;
+    if (clock.getMonotonicTime() - torchErrorAt < MIN_RECOVERY_DELAY_MS) return;
     store.dispatch(hardwareStateChanged({ [flag]: true }));
     updateNotice();
   }
@@ -66,6 +71,7 @@ export function createHardwareMonitor({
     },
 
     recordTorchError() {
+      torchErrorAt = clock.getMonotonicTime();
       log.append({ type: 'error', message: t('health.log.torchError') });
       recordFailure('torchOk');
     },

@@ -44,7 +44,7 @@ export function createOutageReporter(
     store.dispatch(outageChanged(recordWarning(outage, clock.getTime(), hasCriticalRule)));
     postOutageNotice(problem);
     if (outage.warningCount === 0) {
-      log.append({ type: 'error', message: t(`health.problems.${problem}.description`) });
+      log.append({ type: 'error', message: t(`health.problems.${problem}.started`) });
     }
     playback.playNotice('warning', WARNING_PATTERNS);
   }
