@@ -7,6 +7,7 @@ import { observeStore } from '@/services/observeStore';
 import type { Playback } from '@/services/playback/playback';
 import type { Service, ServiceDependencies } from '@/services/service';
 import { scheduleResolved } from '@/store/currentSchedule';
+import { deviceStatusRead } from '@/store/device';
 import { scheduleActions } from '@/store/schedule';
 import { createCalendarCache } from './calendarCache';
 import { createHeldAlerts, type HeldAlerts } from './heldAlerts';
@@ -125,6 +126,10 @@ export function createScheduler(dependencies: ServiceDependencies, playback: Pla
     },
 
     holdAlert(event) {
+      // A post can overtake `dndChanged`, and the stale status would make the summary due at once.
+      if (event.reason === 'doNotDisturb' && !store.getState().device.isDndOn) {
+        store.dispatch(deviceStatusRead(ports.device.getStatus()));
+      }
       heldAlerts.addAlert(event);
       summary.planSummary();
       summary.updateSummary();
