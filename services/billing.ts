@@ -1,7 +1,7 @@
 import type { EntitlementResult } from '@/ports/billingGateway';
-import type { Unsubscribe } from '@/ports/unsubscribe';
 import { entitlementVerified } from '@/store/entitlement';
 import type { Service, ServiceDependencies } from './service';
+import { createSnapshotPublisher, type SnapshotSource } from './storage/snapshotSource';
 
 export const BILLING_TIMEOUT_MS = 30_000;
 
@@ -16,9 +16,7 @@ export interface BillingState {
   isPaymentPending: boolean;
 }
 
-export interface Billing extends Service {
-  subscribe(listener: () => void): Unsubscribe;
-  getSnapshot(): BillingState;
+export interface Billing extends Service, SnapshotSource<BillingState> {
   loadPrice(): void;
   buyPremium(): void;
   restorePurchase(): void;
@@ -36,14 +34,16 @@ const INITIAL_STATE: BillingState = {
 // payment sheet that stays open for minutes must not keep a headless task and its wake lock alive.
 export function createBilling({ ports, store, tasks }: ServiceDependencies): Billing {
   const { billing: gateway, clock, lifecycle, purchaseTokens } = ports;
-  const listeners = new Set<() => void>();
+  const { subscribe, getSnapshot, publishChange } = createSnapshotPublisher(
+    (): BillingState => state,
+  );
   let state = INITIAL_STATE;
   let grantCount = 0;
   let latestOperationId = 0;
 
   function updateState(changes: Partial<BillingState>): void {
     state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
+    publishChange();
   }
 
   function applyResult(result: EntitlementResult): void {
@@ -107,11 +107,8 @@ export function createBilling({ ports, store, tasks }: ServiceDependencies): Bil
   }
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    getSnapshot: () => state,
+    subscribe,
+    getSnapshot,
     loadPrice: () => void loadPrice(),
     buyPremium: () => void runOperation('purchase'),
     restorePurchase: () => void runOperation('restore'),
