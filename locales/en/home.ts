@@ -1,1 +1,42 @@
-export const home = {} as const;
+export const home = {
+  yourApps: 'Your apps',
+  allowance: '{{used}} of {{limit}} apps',
+  allowanceExceeded: '{{used}} apps',
+  allowanceLeft: 'Free for your first {{limit}} apps',
+  allowanceReached: 'Unlock Premium to add more',
+  ruleLabel: '{{app}}. {{status}}. {{channels}}',
+  criticalRuleLabel: '{{app}}, critical. {{status}}. {{channels}}',
+  status: {
+    allChannelsOff: 'Flash, vibration and sound are off',
+    untilAnswered: 'Until you answer',
+    repeats: 'Repeats until seen',
+    onlyUrgent: 'Only when urgent',
+    onlyCritical: 'Only when critical',
+    noAlerts: 'No alerts yet',
+  },
+  empty: {
+    title: 'No apps yet — add one',
+    message: 'Give each app its own flash, vibration or sound, and know who it is without looking.',
+    phoneCallsSubtitle: 'Most people start here',
+    otherApp: 'Another app',
+    otherAppSubtitle: 'Messages, a doorbell, a baby monitor',
+  },
+  picker: {
+    title: 'Add app',
+    search: 'Search apps',
+    phoneCallsSubtitle: 'Incoming and missed calls',
+    dialerSubtitle: 'Sets up Phone calls',
+    added: 'Added',
+    seen: 'Sends you notifications',
+    other: 'Other apps',
+    all: 'All apps',
+    noMatchTitle: 'No app matches “{{query}}”',
+    noMatchMessage:
+      'Check the spelling. An app that has no icon on your phone appears here after its first notification.',
+    failedTitle: 'Your apps couldn’t be listed',
+    failedMessage: 'Android didn’t answer this time. You can still add phone calls.',
+    limitTitle: 'The free version covers {{limit}} apps',
+    limitMessage: 'Unlock Premium once to add as many as you like.',
+    seePremium: 'See Premium',
+  },
+} as const;

@@ -1,0 +1,37 @@
+import { ExpoRoot } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Provider as StoreProvider } from 'react-redux';
+import { RuntimeContext } from '@/hooks/useRuntime';
+import type { Runtime } from '@/services/createRuntime';
+import { ThemeProvider } from './ui/ThemeProvider';
+
+interface AppProvidersProps {
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
+  return (
+    <RuntimeContext value={runtime}>
+      <StoreProvider store={runtime.store}>
+        <I18nextProvider i18n={runtime.i18n}>
+          <ThemeProvider>{children}</ThemeProvider>
+        </I18nextProvider>
+      </StoreProvider>
+    </RuntimeContext>
+  );
+}
+
+interface AppRootProps {
+  runtime: Runtime;
+  routeContext: ComponentProps<typeof ExpoRoot>['context'];
+}
+
+export function AppRoot({ runtime, routeContext }: AppRootProps): ReactNode {
+  return (
+    <AppProviders runtime={runtime}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

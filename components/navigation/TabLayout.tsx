@@ -1,0 +1,30 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { SPACING } from '@/constants/layout';
+import { TabBar } from './TabBar';
+import { Wordmark } from './Wordmark';
+
+function renderHeader(): ReactNode {
+  return (
+    <HeaderBar style={styles.header}>
+      <Wordmark />
+    </HeaderBar>
+  );
+}
+
+export function TabLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ header: renderHeader }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    >
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

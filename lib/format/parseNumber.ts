@@ -1,0 +1,39 @@
+const NUMBER_WITH_SUFFIX = /^([+-]?[\d.,]*\d[.,]?)(\D*)$/;
+const THOUSANDS_WITH_COMMAS = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+
+const MILLISECONDS_BY_UNIT = new Map([
+  ...['ms', 'msec', 'millisecond', 'milliseconds'].map((unit) => [unit, 1] as const),
+  ...['s', 'sec', 'secs', 'second', 'seconds'].map((unit) => [unit, 1000] as const),
+  ...['min', 'mins', 'minute', 'minutes'].map((unit) => [unit, 60000] as const),
+]);
+
+function compactText(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(/[−–]/g, '-');
+}
+
+function parseDigits(digits: string): number {
+  return Number(
+    THOUSANDS_WITH_COMMAS.test(digits) ? digits.replaceAll(',', '') : digits.replace(',', '.'),
+  );
+}
+
+function convertToUnit(value: number, suffix: string, unit: string): number | null {
+  const suffixMs = MILLISECONDS_BY_UNIT.get(suffix);
+  const unitMs = MILLISECONDS_BY_UNIT.get(unit);
+  if (suffixMs !== undefined && unitMs !== undefined) {
+    // Binary floating point makes 1.1 * 1000 slightly more than 1100.
+    return Number(((value * suffixMs) / unitMs).toFixed(6));
+  }
+  return unit.startsWith(suffix) ? value : null;
+}
+
+/**
+ * Parses a typed number in `unit`, or returns null. Accepts spaces, a decimal comma, thousands
+ * commas and a unit suffix. A time unit other than `unit` is converted: "1,5 s" is 1500 in "ms".
+ */
+export function parseNumber(text: string, unit = ''): number | null {
+  const [, digits, suffix = ''] = NUMBER_WITH_SUFFIX.exec(compactText(text)) ?? [];
+  if (digits === undefined) return null;
+  const value = parseDigits(digits);
+  return Number.isFinite(value) ? convertToUnit(value, suffix, compactText(unit)) : null;
+}
