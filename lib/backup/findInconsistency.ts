@@ -1,3 +1,4 @@
+import { KEYWORD_KINDS } from '@/lib/notifications/keywords';
 import { normalizeText } from '@/lib/notifications/normalizeText';
 import { DEFAULT_TONE_ID } from '@/lib/patterns/presetIds';
 import { BLINK_PRESET_IDS, VIBRATION_PRESET_IDS } from '@/lib/patterns/presets';
@@ -59,7 +60,7 @@ function findDuplicateThreshold({ hearingProfile }: Settings): InvalidValue | un
 function findKeywordProblem<Field extends string>(
   list: keyof Settings,
   records: Record<Field, string[]>[],
-  fields: Field[],
+  fields: readonly Field[],
 ): InvalidValue | undefined {
   for (const [recordIndex, record] of records.entries()) {
     const seenKeywords = new Set<string>();
@@ -118,8 +119,7 @@ function findUnroutedAppRule({ appRules, routingRules }: Settings): InvalidValue
 const CHECKS: Check[] = [
   findDuplicateRecord,
   findDuplicateThreshold,
-  ({ appRules }) =>
-    findKeywordProblem('appRules', appRules, ['keywords', 'criticalKeywords', 'muteKeywords']),
+  ({ appRules }) => findKeywordProblem('appRules', appRules, KEYWORD_KINDS),
   ({ contexts }) => findKeywordProblem('contexts', contexts, ['calendarKeywords']),
   findDefaultContextProblem,
   findDanglingRoutingRule,
