@@ -9,7 +9,6 @@ export const onboarding = {
   grantLabel: 'Grant {{permission}}',
   granted: 'Granted',
   missing: 'Missing',
-  openFailed: 'That settings page didn’t open. Find Beckon under Apps in your phone’s Settings.',
   permissions: {
     notificationAccess: { title: 'Notification access', reason: 'To know when an app alerts you' },
     postNotifications: { title: 'Post notifications', reason: 'To tell you if something stops' },
@@ -19,13 +18,12 @@ export const onboarding = {
     calendar: { title: 'Calendar', reason: 'Switches context for events' },
     vibration: { title: 'Vibration', reason: 'Plays your patterns' },
   },
-  missingOptional: {
-    title: 'You can grant these later',
-    exactAlarms: 'Without exact alarms, reminders and summaries can come late.',
-    batteryExemption: 'Without the battery exemption, Android may stop Beckon while you sleep.',
-    dndAccess: 'Without Do Not Disturb access, a warning that alerts have stopped can be hidden.',
-    calendar: 'Without the calendar, events can’t switch your context.',
-    vibration: 'Without vibration, only the flash and sound can alert you.',
+  warnings: {
+    exactAlarms: 'Without it, reminders can come late',
+    batteryExemption: 'Without it, Android may stop Beckon',
+    dndAccess: 'Without it, warnings can be hidden',
+    calendar: 'Without it, events can’t switch context',
+    vibration: 'Without it, alerts can’t vibrate',
   },
   restrictedSettings: {
     title: 'Is the switch greyed out?',

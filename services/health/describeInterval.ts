@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { DateTime } from 'luxon';
+import { formatDate, formatTime } from '@/lib/format/time';
 import type { Ports } from '@/ports';
 
 function describeDuration(t: TFunction, durationMs: number): string {
@@ -22,14 +22,19 @@ export function describeInterval(
   startTime: number,
   endTime: number,
 ): string {
-  const options = { zone: clock.getTimeZone(), locale: 'en-US' };
-  const start = DateTime.fromMillis(startTime, options);
-  const end = DateTime.fromMillis(endTime, options);
-  const timeFormat = display.getLocalePreferences().uses24HourClock ? 'HH:mm' : 'h:mm a';
-  const format = start.hasSame(end, 'day') ? timeFormat : `d MMM ${timeFormat}`;
+  const zone = clock.getTimeZone();
+  const format = { zone, uses24HourClock: display.getLocalePreferences().uses24HourClock };
+  const isOneDay = formatDate(startTime, endTime, zone) === formatDate(endTime, endTime, zone);
+
+  function describeBoundary(boundary: number): string {
+    const time = formatTime(boundary, format);
+    if (isOneDay) return time;
+    return t('common.time.dayAndTime', { day: formatDate(boundary, endTime, zone), time });
+  }
+
   return t('health.log.interval', {
-    start: start.toFormat(format),
-    end: end.toFormat(format),
+    start: describeBoundary(startTime),
+    end: describeBoundary(endTime),
     duration: describeDuration(t, endTime - startTime),
   });
 }

@@ -53,10 +53,6 @@ export function createHealthMonitor(
   }
 
   async function runChecks(): Promise<void> {
-    if (!isMonitoring()) {
-      store.dispatch(deviceStatusRead(device.getStatus()));
-      return;
-    }
     // The known status is evaluated first, so that a native check that fails or hangs can neither
     // hide an outage nor end the chain of alarms.
     nextCheckAt = clock.getTime() + CHECK_INTERVAL_MS;
