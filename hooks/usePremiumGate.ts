@@ -5,18 +5,20 @@ import { useAppSelector } from './useStore';
 
 interface PremiumGate {
   isLocked: boolean;
+  openPremium(): void;
   /** Runs `action` if the user may add the feature, and otherwise opens the premium screen. */
   runIfAllowed(action: () => void): void;
 }
 
 export function usePremiumGate(feature: PremiumFeature): PremiumGate {
   const isLocked = useAppSelector((state) => !selectAllowance(state).canAdd[feature]);
+  const openPremium = useCallback(() => router.navigate(`/premium?feature=${feature}`), [feature]);
   const runIfAllowed = useCallback(
     (action: () => void) => {
-      if (isLocked) router.navigate(`/premium?feature=${feature}`);
+      if (isLocked) openPremium();
       else action();
     },
-    [feature, isLocked],
+    [isLocked, openPremium],
   );
-  return { isLocked, runIfAllowed };
+  return { isLocked, openPremium, runIfAllowed };
 }

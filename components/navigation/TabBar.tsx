@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useOpenAppPicker } from '@/components/picker/useOpenAppPicker';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useTheme } from '@/hooks/useTheme';
 
 const TAB_ICONS = {
@@ -23,7 +22,7 @@ const LABEL_MAX_FONT_SCALE = 1.2;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { runIfAllowed } = usePremiumGate('appRule');
+  const openAppPicker = useOpenAppPicker();
   if (useIsKeyboardVisible()) return null;
 
   function renderTab(name: TabName): ReactNode {
@@ -66,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       </View>
       <Touchable
         accessibilityLabel={t('common.tabs.addApp')}
-        onPress={() => runIfAllowed(() => router.navigate('/apps/add'))}
+        onPress={openAppPicker}
         style={[styles.addButton, addButtonSurface]}
       >
         <Icon name="add" size={30} color={colors.onPrimary} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { MOTION_MS, RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { Icon } from './Icon';
@@ -9,11 +9,12 @@ import { Touchable } from './Touchable';
 interface SectionLabelProps {
   title: string;
   action?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function SectionLabel({ title, action }: SectionLabelProps): ReactNode {
+export function SectionLabel({ title, action, style }: SectionLabelProps): ReactNode {
   return (
-    <View style={[styles.label, action ? styles.labelWithAction : null]}>
+    <View style={[styles.label, action ? styles.labelWithAction : null, style]}>
       <Text variant="section" style={styles.title}>
         {title}
       </Text>

@@ -1,13 +1,11 @@
 export const home = {
   yourApps: 'Your apps',
   allowance: '{{used}} of {{limit}} apps',
-  allowanceExceeded: '{{used}} apps',
-  allowanceLeft: 'Free for your first {{limit}} apps',
+  allowanceExceeded: '{{used}} apps, {{limit}} included free',
+  allowanceLeft: 'Premium has no limit',
   allowanceReached: 'Unlock Premium to add more',
-  ruleLabel: '{{app}}. {{status}}. {{channels}}',
-  criticalRuleLabel: '{{app}}, critical. {{status}}. {{channels}}',
   status: {
-    allChannelsOff: 'Flash, vibration and sound are off',
+    allChannelsOff: 'All alerts are off',
     untilAnswered: 'Until you answer',
     repeats: 'Repeats until seen',
     onlyUrgent: 'Only when urgent',
@@ -17,7 +15,6 @@ export const home = {
   empty: {
     title: 'No apps yet — add one',
     message: 'Give each app its own flash, vibration or sound, and know who it is without looking.',
-    phoneCallsSubtitle: 'Most people start here',
     otherApp: 'Another app',
     otherAppSubtitle: 'Messages, a doorbell, a baby monitor',
   },
