@@ -49,6 +49,8 @@ export interface SimulatedPhone
   queueEvent(payload: DeviceEventPayload): void;
 
   isProcessAlive(): boolean;
+  /** Counts from 1. Null while no process runs. */
+  getProcessId(): number | null;
   isForeground(): boolean;
   isSplashScreenVisible(): boolean;
   isTorchOn(): boolean;
@@ -81,6 +83,7 @@ export function createSimulatedPhone(
   const permissions = createFakePermissions(system, device.listener);
   const { player } = device;
   let currentPorts: Ports;
+  let processCount = 0;
   let isSplashScreenVisible = true;
 
   function createPorts(process: AppProcess): Ports {
@@ -122,6 +125,7 @@ export function createSimulatedPhone(
   }
 
   processes.started.addListener((process) => {
+    processCount += 1;
     isSplashScreenVisible = true;
     currentPorts = createPorts(process);
     const app = launchApp?.(currentPorts);
@@ -153,6 +157,7 @@ export function createSimulatedPhone(
     completePendingPurchase: () => completePendingPurchase(system),
     queueEvent: processes.queueEvent,
     isProcessAlive: () => processes.getProcess() !== null,
+    getProcessId: () => (processes.getProcess() ? processCount : null),
     isForeground: () => processes.getProcess()?.isForeground ?? false,
     isSplashScreenVisible: () => isSplashScreenVisible,
     isTorchOn: () => player.getAmplitude('flash') > 0,
