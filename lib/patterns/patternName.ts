@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '@/lib/settings/fieldSchemas';
 
-export type NameProblem = 'blank' | 'tooLong' | 'duplicate';
+type NameProblem = 'blank' | 'tooLong' | 'duplicate';
 
 export function normalizeName(name: string): string {
   return name.trim().replace(/\s+/g, ' ');

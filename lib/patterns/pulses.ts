@@ -1,7 +1,7 @@
 import type { ChannelPattern } from './channelPattern';
 
 /** One flash, buzz or beep. */
-export interface Pulse {
+interface Pulse {
   startMs: number;
   durationMs: number;
   amplitude: number;

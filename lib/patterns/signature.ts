@@ -8,7 +8,7 @@ import {
 } from './channelBuilders';
 import { CHANNELS, type Channel, type ChannelPattern } from './channelPattern';
 import { getBlinkTiming, getTone, getVibrationRhythm, type PatternSettings } from './lookup';
-import { createBeepCycle, resolveBand } from './tone';
+import { buildTonePattern, resolveBand } from './tone';
 
 /** The routing rule's switch for each channel. */
 export const CHANNEL_SWITCHES = {
@@ -30,18 +30,11 @@ function buildRuleVibration(rule: RoutingRule, settings: PatternSettings): Chann
 
 function buildRuleSound(rule: RoutingRule, settings: PatternSettings): ChannelPattern {
   const tone = getTone(rule.toneId, settings);
-  const band = resolveBand(tone, settings.hearingProfile);
-  if (rule.followsBlinkRhythm) {
-    const timing = getBlinkTiming(rule.blinkPatternId, settings);
-    const cycle = {
-      frequencyHz: BAND_FREQUENCIES_HZ[band],
-      onMs: timing.onMs,
-      offMs: timing.offMs,
-    };
-    return buildSoundPattern(cycle, getBlinkDuration(timing));
-  }
-  const cycle = createBeepCycle(band, tone.beepMs);
-  return buildSoundPattern(cycle, tone.beeps * (cycle.onMs + cycle.offMs));
+  if (!rule.followsBlinkRhythm) return buildTonePattern(tone, settings.hearingProfile);
+  const frequencyHz = BAND_FREQUENCIES_HZ[resolveBand(tone, settings.hearingProfile)];
+  const timing = getBlinkTiming(rule.blinkPatternId, settings);
+  const cycle = { frequencyHz, onMs: timing.onMs, offMs: timing.offMs };
+  return buildSoundPattern(cycle, getBlinkDuration(timing));
 }
 
 const CHANNEL_BUILDERS = {

@@ -1,4 +1,4 @@
-import { clampToRange } from './numericField';
+import type { Range } from '@/lib/settings/fieldSchemas';
 import { MAX_AMPLITUDE, VIBRATION_LIMITS, type Segment } from './schema';
 
 /** Monotonic times in milliseconds. */
@@ -12,6 +12,10 @@ const RECORDED_ON_RANGE_MS = { min: 60, max: VIBRATION_LIMITS.onMs.max };
 /** With a shorter pause, a motor does not stop between two buzzes. */
 const RECORDED_OFF_RANGE_MS = { min: 40, max: VIBRATION_LIMITS.offMs.max };
 const FINAL_PAUSE_MS = 200;
+
+function clampToRange(value: number, { min, max }: Range): number {
+  return Math.min(max, Math.max(min, value));
+}
 
 function roundToTens(durationMs: number): number {
   return Math.round(durationMs / 10) * 10;

@@ -1,10 +1,16 @@
 import { BAND_FREQUENCIES_HZ, type Band } from '@/lib/hearing/bands';
 import type { HearingProfile } from '@/lib/hearing/schema';
+import { buildSoundPattern } from './channelBuilders';
+import type { ChannelPattern } from './channelPattern';
 import { DEFAULT_TONE } from './presets';
 import type { Tone, ToneOptions } from './schema';
 import type { ToneCycle } from './toneKey';
 
 const BEEP_GAP_MS = 200;
+
+export type BandChoice = Pick<ToneOptions, 'band' | 'followsBestBand'>;
+
+export const BEST_BAND_CHOICE: BandChoice = { band: DEFAULT_TONE.band, followsBestBand: true };
 
 function formatToneId({ band, beepMs, beeps, followsBestBand }: ToneOptions): string {
   return `tone-${band}-${beepMs}-${beeps}-${followsBestBand ? 'best' : 'fixed'}`;
@@ -21,10 +27,18 @@ export function createTone(options: ToneOptions): Tone {
   return { id, band, frequencyHz: BAND_FREQUENCIES_HZ[band], beepMs, beeps, followsBestBand };
 }
 
-export function resolveBand(tone: ToneOptions, profile: HearingProfile | null): Band {
+export function resolveBand(tone: BandChoice, profile: HearingProfile | null): Band {
   return tone.followsBestBand ? (profile?.bestBand ?? tone.band) : tone.band;
 }
 
 export function createBeepCycle(band: Band, beepMs: number): ToneCycle {
   return { frequencyHz: BAND_FREQUENCIES_HZ[band], onMs: beepMs, offMs: BEEP_GAP_MS };
+}
+
+export function buildTonePattern(
+  tone: ToneOptions,
+  profile: HearingProfile | null,
+): ChannelPattern {
+  const cycle = createBeepCycle(resolveBand(tone, profile), tone.beepMs);
+  return buildSoundPattern(cycle, tone.beeps * (cycle.onMs + cycle.offMs));
 }

@@ -17,6 +17,8 @@ export const PATTERN_ID_FIELDS = {
   vibration: 'vibrationPatternId',
 } as const satisfies Record<PatternKind, keyof RoutingRule>;
 
+export const PATTERN_CHANNELS = { blink: 'flash', vibration: 'vibration' } as const;
+
 export const DEFAULT_PATTERN_IDS = {
   blink: DEFAULT_BLINK_PATTERN_ID,
   vibration: DEFAULT_VIBRATION_PATTERN_ID,

@@ -3,7 +3,7 @@ import type { HearingProfile } from '@/lib/hearing/schema';
 import { getTone } from '@/lib/patterns/lookup';
 import { DEFAULT_TONE_ID } from '@/lib/patterns/presetIds';
 import type { BlinkPattern, ToneOptions, VibrationPattern } from '@/lib/patterns/schema';
-import { createTone } from '@/lib/patterns/tone';
+import { createTone, type BandChoice } from '@/lib/patterns/tone';
 import {
   DEFAULT_PATTERN_IDS,
   PATTERN_ID_FIELDS,
@@ -66,10 +66,7 @@ export const patternReducers = {
   },
 
   /** Moves every rule's tone to one band. Each keeps its length and its number of beeps. */
-  bandApplied(
-    settings: Settings,
-    { payload }: PayloadAction<Pick<ToneOptions, 'band' | 'followsBestBand'>>,
-  ): void {
+  bandApplied(settings: Settings, { payload }: PayloadAction<BandChoice>): void {
     const previous = current(settings);
     const previousIds = new Set(previous.routingRules.map((rule) => rule.toneId));
     const replacementIds = new Map(

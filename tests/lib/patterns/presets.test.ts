@@ -1,4 +1,3 @@
-import { exceedsSafeFlashRate } from '@/lib/patterns/blinkForm';
 import {
   buildFlashPattern,
   buildVibrationPattern,
@@ -6,6 +5,7 @@ import {
   sumSegmentDurations,
 } from '@/lib/patterns/channelBuilders';
 import type { ChannelPattern } from '@/lib/patterns/channelPattern';
+import { exceedsSafeFlashRate } from '@/lib/patterns/flashRate';
 import { WARNING_PATTERNS } from '@/lib/patterns/noticePatterns';
 import { DEFAULT_BLINK_PATTERN_ID, DEFAULT_VIBRATION_PATTERN_ID } from '@/lib/patterns/presetIds';
 import { BLINK_PRESETS, isBlinkPresetId, VIBRATION_PRESETS } from '@/lib/patterns/presets';

@@ -1,0 +1,113 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { RADIUS } from '@/constants/layout';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useTheme } from '@/hooks/useTheme';
+import type { ChannelPattern } from '@/lib/patterns/channelPattern';
+import { listPulses } from '@/lib/patterns/pulses';
+import { MAX_AMPLITUDE } from '@/lib/patterns/schema';
+import type { PlayingTest } from '@/store/playback';
+
+const MIN_PULSE_PERCENT = 0.5;
+const MIN_PULSE_HEIGHT = 5;
+const UNSELECTED_OPACITY = 0.4;
+
+function Playhead({ test, axisMs }: { test: PlayingTest; axisMs: number }): ReactNode {
+  const { colors } = useTheme();
+  const { clock } = useRuntime().ports;
+  const positionMs = useSharedValue(0);
+  const style = useAnimatedStyle(() => ({
+    left: `${100 * Math.min(1, positionMs.get() / axisMs)}%`,
+  }));
+
+  useEffect(() => {
+    const elapsedMs = clock.getMonotonicTime() - test.startsAt;
+    const startMs = Math.max(0, elapsedMs);
+    const timing = { duration: Math.max(0, test.durationMs - startMs), easing: Easing.linear };
+    positionMs.set(startMs);
+    positionMs.set(withDelay(Math.max(0, -elapsedMs), withTiming(test.durationMs, timing)));
+  }, [clock, positionMs, test]);
+
+  return (
+    <Animated.View
+      testID="playhead"
+      style={[styles.playhead, { backgroundColor: colors.text }, style]}
+    />
+  );
+}
+
+interface PulseTrackProps {
+  pattern: ChannelPattern;
+  /** The time that the full width stands for. */
+  axisMs: number;
+  height: number;
+  /** The test that is playing this pattern. */
+  test: PlayingTest | null;
+  /** The other pulses are dimmed. */
+  selectedIndex?: number;
+}
+
+/** One channel's pulses: width is time, height is amplitude. */
+export function PulseTrack({
+  pattern,
+  axisMs,
+  height,
+  test,
+  selectedIndex,
+}: PulseTrackProps): ReactNode {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const { foreground } = colors.tones[pattern.channel];
+  return (
+    <View style={styles.track}>
+      <Svg width="100%" height={height}>
+        <Line
+          x1="0"
+          x2="100%"
+          y1={height / 2}
+          y2={height / 2}
+          stroke={colors.border}
+          strokeWidth={1.5}
+        />
+        {listPulses(pattern).map(({ startMs, durationMs, amplitude }, index) => {
+          const pulseHeight = Math.max(MIN_PULSE_HEIGHT, (height * amplitude) / MAX_AMPLITUDE);
+          const isDimmed = selectedIndex !== undefined && selectedIndex !== index;
+          return (
+            <Rect
+              key={startMs}
+              x={`${(100 * startMs) / axisMs}%`}
+              y={(height - pulseHeight) / 2}
+              width={`${Math.max(MIN_PULSE_PERCENT, (100 * durationMs) / axisMs)}%`}
+              height={pulseHeight}
+              rx={height / 6}
+              fill={foreground}
+              fillOpacity={isDimmed ? UNSELECTED_OPACITY : 1}
+            />
+          );
+        })}
+      </Svg>
+      {test && !isMotionReduced && <Playhead test={test} axisMs={axisMs} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flex: 1 },
+  playhead: {
+    position: 'absolute',
+    top: -5,
+    bottom: -5,
+    width: 2,
+    marginLeft: -1,
+    borderRadius: RADIUS.full,
+  },
+});
