@@ -4,8 +4,6 @@ import { MINUTE_MS } from './interval';
 export interface LocalTime {
   /** "YYYY-MM-DD". */
   date: string;
-  /** "HH:mm". */
-  clockTime: string;
   /** 0 is Sunday. */
   weekday: number;
   hour: number;
@@ -22,10 +20,8 @@ export function getUtcOffsetMs(time: number, zone: string): number {
 
 export function getLocalTime(time: number, zone: string): LocalTime {
   const shiftedDate = new Date(time + getUtcOffsetMs(time, zone));
-  const isoText = shiftedDate.toISOString();
   return {
-    date: isoText.slice(0, 10),
-    clockTime: isoText.slice(11, 16),
+    date: shiftedDate.toISOString().slice(0, 10),
     weekday: shiftedDate.getUTCDay(),
     hour: shiftedDate.getUTCHours(),
   };

@@ -3,11 +3,7 @@ import { parseClockTime } from './localTime';
 import type { QuietHours } from './schema';
 import { getSpanMinutes, MINUTES_PER_DAY, type ClockSpan } from './weeklySpans';
 
-export type SpanKind = 'sameDay' | 'overnight' | 'fullDay';
-
-export function listWeekdays(firstWeekday: number): number[] {
-  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
-}
+type SpanKind = 'sameDay' | 'overnight' | 'fullDay';
 
 export function getSpanKind(span: ClockSpan): SpanKind {
   if (span.start === span.end) return 'fullDay';
@@ -36,10 +32,13 @@ export function listQuietMinutes(quietHours: readonly QuietHours[], weekday: num
   return mergeIntervals(ranges);
 }
 
-/** Splits `weekdays` into runs of consecutive days, in the order of the user's week. */
-export function groupWeekdays(weekdays: readonly number[], firstWeekday: number): number[][] {
+/** Splits `weekdays` into runs of consecutive days, following `weekOrder`. */
+export function groupWeekdays(
+  weekdays: readonly number[],
+  weekOrder: readonly number[],
+): number[][] {
   const runs: number[][] = [];
-  for (const weekday of listWeekdays(firstWeekday)) {
+  for (const weekday of weekOrder) {
     if (!weekdays.includes(weekday)) continue;
     const run = runs.at(-1);
     if (run?.at(-1) === (weekday + 6) % 7) run.push(weekday);

@@ -43,10 +43,7 @@ export function createSummary(
 
   function buildNotice(apps: HeldApp[]): Notice {
     const heldCount = apps.reduce((total, app) => total + app.unsummarizedCount, 0);
-    const title =
-      heldCount === 1
-        ? t('schedule.summary.titleOne')
-        : t('schedule.summary.titleMany', { heldCount });
+    const title = t('schedule.summary.title', { count: heldCount });
     const body = apps
       .map(({ label, unsummarizedCount }) =>
         t('schedule.summary.appCount', { label, heldCount: unsummarizedCount }),

@@ -1,3 +1,4 @@
+import { listWeekdays } from '@/lib/format/time';
 import { groupWeekdays, listQuietMinutes } from '@/lib/schedule/weekLayout';
 import { createQuietHours, createTrigger } from '@/tests/support/scheduleFixtures';
 
@@ -19,10 +20,10 @@ describe('listQuietMinutes', () => {
 
 describe('groupWeekdays', () => {
   test('joins Saturday and Sunday in a week that starts on Monday', () => {
-    expect(groupWeekdays([0, 3, 6], 1)).toEqual([[3], [6, 0]]);
+    expect(groupWeekdays([0, 3, 6], listWeekdays(1))).toEqual([[3], [6, 0]]);
   });
 
   test('separates Saturday and Sunday in a week that starts on Sunday', () => {
-    expect(groupWeekdays([0, 6], 0)).toEqual([[0], [6]]);
+    expect(groupWeekdays([0, 6], listWeekdays(0))).toEqual([[0], [6]]);
   });
 });
