@@ -43,10 +43,12 @@ function buildServiceStatus(t: TFunction, state: RootState): ServiceStatus {
   }
   const { appRules, contexts } = state.settings;
   const { contextId, quietReason } = state.currentSchedule;
-  const context = contexts.find(({ id }) => id === contextId)?.name;
+  const contextName = contexts.find(({ id }) => id === contextId)?.name;
   return {
     title: t('health.service.watching', { count: appRules.length }),
-    body: t(quietReason === null ? 'health.service.context' : 'health.service.quiet', { context }),
+    body: t(quietReason === null ? 'health.service.context' : 'health.service.quiet', {
+      contextName,
+    }),
     canStop,
   };
 }
