@@ -1,7 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from 'playwright-core';
+import { launchChromium } from '@/dev/browser/chromium';
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../assets');
 const PLUM_TILE = 'background: #5B1A57';
@@ -37,9 +36,7 @@ function buildPageHtml({ logoPercent, style = '' }: BrandAsset, logoSvg: string)
 
 async function renderBrandAssets(): Promise<void> {
   const logoSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'logo.svg'), 'utf8');
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium']).toString().trim(),
-  });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage();
     for (const asset of BRAND_ASSETS) {
