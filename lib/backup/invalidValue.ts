@@ -1,10 +1,11 @@
 import type { z } from 'zod';
-import type {
-  InvalidValue,
-  InvalidValueRefusal,
-  RecordName,
-  ValuePath,
-  ValueProblem,
+import {
+  VALUE_TYPES,
+  type InvalidValue,
+  type InvalidValueRefusal,
+  type RecordName,
+  type ValuePath,
+  type ValueProblem,
 } from './refusal';
 
 const MAX_QUOTED_LENGTH = 48;
@@ -33,8 +34,10 @@ function getValueAt(root: unknown, path: ValuePath): unknown {
 
 function classifyIssue(issue: z.core.$ZodIssue): ValueProblem {
   switch (issue.code) {
-    case 'invalid_type':
-      return { type: 'wrongType', expected: issue.expected };
+    case 'invalid_type': {
+      const expected = VALUE_TYPES.find((type) => type === issue.expected);
+      return expected ? { type: 'wrongType', expected } : { type: 'invalid' };
+    }
     case 'invalid_value':
       return { type: 'notAllowed', options: issue.values.map(String).join(', ') };
     case 'too_small':

@@ -1,9 +1,11 @@
 /** Property names and array indexes, from the root of the file. */
 export type ValuePath = readonly PropertyKey[];
 
+export const VALUE_TYPES = ['boolean', 'int', 'number', 'string', 'array', 'object'] as const;
+
 export type ValueProblem =
   | { type: 'missing' }
-  | { type: 'wrongType'; expected: string }
+  | { type: 'wrongType'; expected: (typeof VALUE_TYPES)[number] }
   | { type: 'notAllowed'; options: string }
   | { type: 'belowMinimum' | 'aboveMaximum'; limit: number }
   | { type: 'tooShort' | 'tooLong' | 'tooFew' | 'tooMany'; limit: number }

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen, showToast } from '@/components/ui';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { PickedBackup } from '@/services/backup';
+import { ImportPreview } from './ImportPreview';
+import { RefusalView } from './RefusalView';
+
+export function ImportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { backup } = useRuntime().services;
+  const [picked, setPicked] = useState<PickedBackup | null>(null);
+  const [pickCount, setPickCount] = useState(0);
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function handlePick(): Promise<void> {
+    setIsPicking(true);
+    const result = await backup
+      .pickBackup()
+      .catch(() => showToast({ message: t('backup.import.pickerFailed'), tone: 'danger' }));
+    setIsPicking(false);
+    if (!result) return;
+    setPicked(result);
+    setPickCount((count) => count + 1);
+  }
+
+  if (picked && 'backup' in picked) {
+    // The key discards the apps that were chosen from an earlier file.
+    return <ImportPreview key={pickCount} {...picked} onChooseAnother={handlePick} />;
+  }
+  return (
+    <Screen
+      title={t('backup.import.title')}
+      footer={
+        <Button
+          icon="folder-open"
+          label={t(picked ? 'backup.import.chooseAnother' : 'backup.import.chooseFile')}
+          isBusy={isPicking}
+          onPress={handlePick}
+        />
+      }
+    >
+      {picked ? (
+        <RefusalView {...picked} />
+      ) : (
+        <EmptyState
+          icon="download"
+          title={t('backup.import.heading')}
+          message={t('backup.import.message')}
+        />
+      )}
+    </Screen>
+  );
+}
