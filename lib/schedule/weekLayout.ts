@@ -10,24 +10,22 @@ export function getSpanKind(span: ClockSpan): SpanKind {
   return span.end < span.start ? 'overnight' : 'sameDay';
 }
 
-/** In minutes after the midnight of the span's start day, so an overnight end exceeds a day. */
-function getMinuteRange(span: ClockSpan): Interval {
-  const start = parseClockTime(span.start);
-  return { start, end: start + getSpanMinutes(span) };
+/** The "HH:mm" end of the previous day's span if that runs into `weekday`, and otherwise null. */
+export function getContinuedEnd(quietHours: readonly QuietHours[], weekday: number): string | null {
+  const previousDay = quietHours[(weekday + 6) % 7];
+  if (!previousDay?.enabled || getSpanKind(previousDay) === 'sameDay') return null;
+  return previousDay.end === '00:00' ? null : previousDay.end;
 }
 
 /** The quiet minutes of one weekday, with those that continue from the previous day's span. */
 export function listQuietMinutes(quietHours: readonly QuietHours[], weekday: number): Interval[] {
   const day = quietHours[weekday];
-  const previousDay = quietHours[(weekday + 6) % 7];
+  const continuedEnd = getContinuedEnd(quietHours, weekday);
   const ranges: Interval[] = [];
+  if (continuedEnd !== null) ranges.push({ start: 0, end: parseClockTime(continuedEnd) });
   if (day?.enabled) {
-    const { start, end } = getMinuteRange(day);
-    ranges.push({ start, end: Math.min(end, MINUTES_PER_DAY) });
-  }
-  if (previousDay?.enabled) {
-    const end = getMinuteRange(previousDay).end - MINUTES_PER_DAY;
-    if (end > 0) ranges.push({ start: 0, end });
+    const start = parseClockTime(day.start);
+    ranges.push({ start, end: Math.min(start + getSpanMinutes(day), MINUTES_PER_DAY) });
   }
   return mergeIntervals(ranges);
 }

@@ -2,7 +2,7 @@ export const schedule = {
   title: 'Schedule',
   sectionsLabel: 'Schedule sections',
   ownSoundsNote:
-    'Quiet hours silence Beckon, not the apps’ own sounds. Critical apps and critical alerts always get through.',
+    'Quiet hours silence Beckon, not the apps’ own sounds. Critical alerts always get through.',
   span: {
     sameDay: '{{start}} – {{end}}',
     overnight: '{{start}} – {{end}} next day',
@@ -40,6 +40,7 @@ export const schedule = {
     dayLabel: '{{day}}, {{span}}',
     dayHint: 'Changes the times',
     daySwitch: 'Quiet hours on {{day}}',
+    offAfter: 'Off after {{time}}',
     dayIsOff: 'Off. Choose a time to turn it on.',
     copyTitle: 'Copy to other days',
     selectAllDays: 'All days',
@@ -56,6 +57,7 @@ export const schedule = {
     active: 'Active',
     defaultSummary: 'When no other context applies',
     manualOnly: 'Only when you switch to it',
+    timeSummary: '{{days}} · {{span}}',
     calendarSummary: 'Calendar: {{keywords}}',
     calendarInactiveSummary: 'Calendar (inactive): {{keywords}}',
     moreItems: '{{items}} and {{count}} more',
@@ -97,7 +99,6 @@ export const schedule = {
     keywordHint: 'Switch while an event with one of these words in its title is on.',
     calendarLocked: 'Calendar triggers',
     calendarLockedHint: 'Switch when an event starts',
-    inactive: 'Inactive',
     quietTitle: 'Quiet hours in this context',
     quietModes: {
       inherit: { title: 'As usual', subtitle: 'Your weekly quiet hours apply' },
@@ -115,6 +116,8 @@ export const schedule = {
     deleteMessageWithApps:
       'Its times and calendar words go with it, and so do its own alert settings for {{apps}}. This can’t be undone.',
     deleted: '{{name}} deleted',
+    appCount: '{{count}} apps',
+    goBack: 'Go back',
     notFoundTitle: 'This context is gone',
     notFoundMessage: 'It may have been deleted. Your other contexts are on the Schedule tab.',
     lockedTitle: 'Contexts are part of Premium',
@@ -159,7 +162,7 @@ export const schedule = {
   },
   switchSheet: {
     title: 'Switch context',
-    subtitle: 'Your choice lasts until your schedule next changes',
+    subtitle: 'Until your schedule next changes',
     automatic: 'Follow my schedule',
     automaticHint: 'By your times and calendar',
   },
@@ -175,7 +178,7 @@ export const schedule = {
   },
   missed: {
     title: 'Missed alerts',
-    intro: 'Beckon never keeps what they said. Open an app to read them.',
+    intro: 'Beckon never stores what a notification says. Open each app to read what you missed.',
     alertCount_one: '1 alert',
     alertCount_other: '{{count}} alerts',
     open: 'Open',

@@ -1,0 +1,1 @@
+export { ContextScreen as default } from '@/components/schedule/ContextScreen';

@@ -1,0 +1,1 @@
+export { MissedSummaryScreen as default } from '@/components/schedule/MissedSummaryScreen';

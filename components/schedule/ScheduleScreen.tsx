@@ -1,0 +1,28 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl, TabScreen } from '@/components/ui';
+import { useAppSelector } from '@/hooks/useStore';
+import { ContextsSection } from './ContextsSection';
+import { PermissionNotice } from './PermissionNotice';
+import { QuietHoursSection } from './QuietHoursSection';
+
+const SECTIONS = ['quietHours', 'contexts'] as const;
+
+export function ScheduleScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('quietHours');
+  const needsAlarm = useAppSelector((state) => state.currentSchedule.nextBoundaryAt !== null);
+
+  return (
+    <TabScreen title={t('schedule.title')}>
+      <SegmentedControl
+        accessibilityLabel={t('schedule.sectionsLabel')}
+        options={SECTIONS.map((value) => ({ value, label: t(`schedule.${value}.title`) }))}
+        value={section}
+        onChange={setSection}
+      />
+      {needsAlarm && <PermissionNotice permission="exactAlarms" />}
+      {section === 'quietHours' ? <QuietHoursSection /> : <ContextsSection />}
+    </TabScreen>
+  );
+}
