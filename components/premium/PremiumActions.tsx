@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, goBack } from '@/components/ui';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { PremiumFeature } from '@/store/allowance';
-import { BillingNotice } from './BillingNotice';
 import { useBillingState } from './useBillingState';
 
 function ContinueButton({ feature }: { feature?: PremiumFeature }): ReactNode {
@@ -25,27 +24,24 @@ export function PremiumActions({ isPremium, feature }: PremiumActionsProps): Rea
   const { billing } = useRuntime().services;
   const { activeOperation, isPaymentPending } = useBillingState();
   return (
-    <>
-      <BillingNotice isPremium={isPremium} />
-      <ButtonRow>
+    <ButtonRow>
+      <Button
+        label={t('premium.restore')}
+        variant="secondary"
+        isBusy={activeOperation === 'restore'}
+        isDisabled={activeOperation === 'purchase'}
+        onPress={billing.restorePurchase}
+      />
+      {isPremium ? (
+        <ContinueButton feature={feature} />
+      ) : (
         <Button
-          label={t('premium.restore')}
-          variant="secondary"
-          isBusy={activeOperation === 'restore'}
-          isDisabled={activeOperation === 'purchase'}
-          onPress={billing.restorePurchase}
+          label={t('premium.buy')}
+          isBusy={activeOperation === 'purchase'}
+          isDisabled={activeOperation === 'restore' || isPaymentPending}
+          onPress={billing.buyPremium}
         />
-        {isPremium ? (
-          <ContinueButton feature={feature} />
-        ) : (
-          <Button
-            label={t('premium.buy')}
-            isBusy={activeOperation === 'purchase'}
-            isDisabled={activeOperation === 'restore' || isPaymentPending}
-            onPress={billing.buyPremium}
-          />
-        )}
-      </ButtonRow>
-    </>
+      )}
+    </ButtonRow>
   );
 }

@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { FREE_APP_RULE_LIMIT, PREMIUM_FEATURES } from '@/store/allowance';
 import { BenefitList } from './BenefitList';
+import { BillingNotice } from './BillingNotice';
 import { PremiumActions } from './PremiumActions';
 import { OfferHero, OwnedHero } from './PremiumHero';
 
@@ -23,11 +24,12 @@ export function PremiumScreen(): ReactNode {
     billing.loadPrice();
   }, [billing]);
 
-  // With large text, a sticky notice and two stacked buttons would cover the page.
+  // With large text, two stacked buttons in the footer would cover much of a small screen.
   const actions = <PremiumActions isPremium={isPremium} feature={feature} />;
   return (
     <Screen title={t('premium.title')} footer={!isLargeText && actions}>
       {isPremium ? <OwnedHero /> : <OfferHero feature={feature} />}
+      <BillingNotice isPremium={isPremium} />
       {isLargeText && actions}
       <BenefitList isUnlocked={isPremium} />
       {!isPremium && <Footnote message={t('premium.alwaysFree', { limit: FREE_APP_RULE_LIMIT })} />}

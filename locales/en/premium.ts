@@ -5,7 +5,7 @@ export const premium = {
   continue: 'Continue',
   addApp: 'Add an app',
   offer: {
-    general: { lead: 'Beckon Premium', title: 'Every app, wherever you are' },
+    general: { lead: 'Beckon Premium', title: 'The right alert for every app and place' },
     appRule: {
       lead: 'The free version covers {{limit}} apps',
       title: 'Add as many apps as you need',
