@@ -1,11 +1,7 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { STRONGEST_VIBRATION_PATTERN_ID } from '@/lib/patterns/presetIds';
-import {
-  createAppRule,
-  createDefaultRoutingRule,
-  DEFAULT_REMINDER,
-  type NewAppRule,
-} from '@/lib/routing/defaults';
+import { listKeywords, validateKeyword, type KeywordKind } from '@/lib/notifications/keywords';
+import { createAppRule, createDefaultRoutingRule, type NewAppRule } from '@/lib/routing/defaults';
+import { NEVER_MISS_APP_FIELDS, toNeverMissRouting } from '@/lib/routing/neverMiss';
 import type { AppRule, RoutingRule } from '@/lib/routing/schema';
 import { DEFAULT_CONTEXT_ID } from '@/lib/schedule/schema';
 import type { Settings } from '@/lib/settings/schema';
@@ -14,6 +10,7 @@ import { removeLearnedWeights } from './learningReducers';
 export type AppRuleChanges = Partial<Omit<AppRule, keyof NewAppRule>>;
 export type RoutingRuleChanges = Partial<Omit<RoutingRule, 'id' | 'appRuleId' | 'contextId'>>;
 type RoutingRuleAddress = Pick<RoutingRule, 'appRuleId' | 'contextId'>;
+type KeywordAddress = { appRuleId: string; kind: KeywordKind; keyword: string };
 
 function findRoutingRule(settings: Settings, address: RoutingRuleAddress): RoutingRule | undefined {
   return settings.routingRules.find(
@@ -78,16 +75,22 @@ export const ruleReducers = {
   ): void {
     const appRule = settings.appRules.find((rule) => rule.id === payload.appRuleId);
     if (!appRule) return;
-    appRule.isCritical = true;
-    appRule.repeatsWhileRinging = true;
-    for (const routingRule of settings.routingRules) {
-      if (routingRule.appRuleId !== appRule.id) continue;
-      routingRule.flashOn = payload.hasTorch;
-      routingRule.vibrateOn = true;
-      routingRule.vibrationPatternId = STRONGEST_VIBRATION_PATTERN_ID;
-      routingRule.followsBlinkRhythm = false;
-      routingRule.reminder ??= DEFAULT_REMINDER;
-      if (routingRule.minUrgency !== 'low') routingRule.minUrgency = 'normal';
-    }
+    Object.assign(appRule, NEVER_MISS_APP_FIELDS);
+    settings.routingRules = settings.routingRules.map((rule) =>
+      rule.appRuleId === appRule.id ? toNeverMissRouting(rule, payload.hasTorch) : rule,
+    );
+  },
+
+  keywordAdded(settings: Settings, { payload }: PayloadAction<KeywordAddress>): void {
+    const appRule = settings.appRules.find((rule) => rule.id === payload.appRuleId);
+    if (!appRule) return;
+    const result = validateKeyword(payload.keyword, listKeywords(appRule));
+    if ('keyword' in result) appRule[payload.kind].push(result.keyword);
+  },
+
+  keywordRemoved(settings: Settings, { payload }: PayloadAction<KeywordAddress>): void {
+    const appRule = settings.appRules.find((rule) => rule.id === payload.appRuleId);
+    if (!appRule) return;
+    appRule[payload.kind] = appRule[payload.kind].filter((keyword) => keyword !== payload.keyword);
   },
 };

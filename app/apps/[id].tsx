@@ -1,0 +1,1 @@
+export { AppRuleScreen as default } from '@/components/rules/AppRuleScreen';
