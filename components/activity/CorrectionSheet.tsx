@@ -17,6 +17,7 @@ import type { NotificationEvent } from '@/lib/activity/schema';
 import { URGENCIES, type Urgency } from '@/lib/urgency/urgency';
 import { selectAppRulesByPackage, selectEffectiveRoutingRule } from '@/store/ruleSelectors';
 import { CorrectionOutcome } from './CorrectionOutcome';
+import { DirectFixes } from './DirectFixes';
 import { ScoreBreakdown } from './ScoreBreakdown';
 
 interface CorrectionSheetProps {
@@ -67,9 +68,7 @@ export function CorrectionSheet({ event, appLabel, onClose }: CorrectionSheetPro
   }
 
   function renderGuidance(): ReactNode {
-    if (target && preview && appRule && routingRule) {
-      return <CorrectionOutcome {...{ target, preview, appRule, routingRule }} />;
-    }
+    if (target && preview) return <CorrectionOutcome target={target} preview={preview} />;
     if (!savedCorrection) return <Text variant="secondary">{t('activity.correction.hint')}</Text>;
     const urgency = t(`alerts.urgency.${savedCorrection.to}`);
     return (
@@ -97,10 +96,10 @@ export function CorrectionSheet({ event, appLabel, onClose }: CorrectionSheetPro
       }
     >
       <ScoreBreakdown event={event} />
-      {appRule ? (
+      {appRule && routingRule ? (
         <>
           <Text variant="bodyStrong">{t('activity.correction.question')}</Text>
-          <SegmentedControl
+          <SegmentedControl<Urgency>
             role="radio"
             accessibilityLabel={t('activity.correction.question')}
             options={URGENCIES.map((value) => ({ value, label: t(`alerts.urgency.${value}`) }))}
@@ -108,6 +107,7 @@ export function CorrectionSheet({ event, appLabel, onClose }: CorrectionSheetPro
             onChange={setTarget}
           />
           {renderGuidance()}
+          <DirectFixes fixes={preview?.fixes ?? []} appRule={appRule} routingRule={routingRule} />
         </>
       ) : (
         <Footnote message={t('activity.correction.ruleDeleted')} />

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppIcon, Badge, CardSlice, IconTile, ListRow, type IconName } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { AppIcon, Badge, CardSlice, IconTile, ListRow, Text, type IconName } from '@/components/ui';
 import { SIZES } from '@/constants/layout';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
@@ -45,14 +46,24 @@ export const EntryRow = memo(function EntryRow({
       <ListRow
         leading={<EntryIcon entry={entry} />}
         title={entry.appLabel ?? t(`activity.entryTitles.${entry.type}`)}
-        titleLineCount={2}
-        badge={isCorrected && <Badge label={t('activity.corrected')} />}
+        titleLineCount={1}
+        badge={
+          <>
+            {isCorrected && <Badge label={t('activity.corrected')} />}
+            <Text variant="secondary" style={styles.time}>
+              {formatTime(entry.at)}
+            </Text>
+          </>
+        }
         subtitle={entry.message}
-        value={formatTime(entry.at)}
         hasChevron={false}
         accessibilityHint={event && t('activity.entryHint')}
         onPress={event && (() => onOpen(entry))}
       />
     </CardSlice>
   );
+});
+
+const styles = StyleSheet.create({
+  time: { marginLeft: 'auto' },
 });

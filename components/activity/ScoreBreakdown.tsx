@@ -37,7 +37,7 @@ function describePart(t: TFunction, part: ScorePart, event: NotificationEvent): 
     case 'importance':
       return describeImportance(t, event.importance);
     case 'keyword':
-      return t('activity.score.keyword', { keyword: part.keyword });
+      return t('activity.score.keyword', { keyword: part.keyword ?? '' });
     case 'hour':
       return t(`activity.score.hours.${event.hourBucket}`);
     default:

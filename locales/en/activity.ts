@@ -98,7 +98,7 @@ export const activity = {
       markCritical: { label: 'Mark the app critical', done: '{{app}} is now critical' },
       lowerMinimum: {
         label: 'Lower its minimum to {{urgency}}',
-        done: '{{app}} now alerts you from {{urgency}} up',
+        done: 'Its minimum is now {{urgency}}',
       },
     },
   },

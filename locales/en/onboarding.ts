@@ -19,11 +19,11 @@ export const onboarding = {
     vibration: { title: 'Vibration', reason: 'Plays your patterns' },
   },
   warnings: {
-    exactAlarms: 'Without it, reminders can come late',
-    batteryExemption: 'Without it, Android may stop Beckon',
-    dndAccess: 'Without it, warnings can be hidden',
-    calendar: 'Without it, events can’t switch context',
-    vibration: 'Without it, alerts can’t vibrate',
+    exactAlarms: 'Off: reminders may be late',
+    batteryExemption: 'Off: Android may stop Beckon',
+    dndAccess: 'Off: warnings may be hidden',
+    calendar: 'Off: events are ignored',
+    vibration: 'Off: alerts can’t vibrate',
   },
   restrictedSettings: {
     title: 'Is the switch greyed out?',

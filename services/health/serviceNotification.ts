@@ -43,7 +43,7 @@ function buildServiceStatus(t: TFunction, state: RootState): ServiceStatus {
   }
   const { appRules, contexts } = state.settings;
   const { contextId, quietReason } = state.currentSchedule;
-  const contextName = contexts.find(({ id }) => id === contextId)?.name;
+  const contextName = contexts.find(({ id }) => id === contextId)?.name ?? '';
   return {
     title: t('health.service.watching', { count: appRules.length }),
     body: t(quietReason === null ? 'health.service.context' : 'health.service.quiet', {
