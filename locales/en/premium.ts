@@ -47,7 +47,7 @@ export const premium = {
   notices: {
     paymentPending: {
       title: 'Waiting for your payment',
-      message: 'Finish paying as Google Play told you. Premium unlocks once the payment arrives.',
+      message: 'Pay as Google Play told you, then open Beckon within 3 days to unlock premium.',
     },
     purchaseCancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
     purchaseFailed: {
