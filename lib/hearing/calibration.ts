@@ -6,7 +6,6 @@ export const CALIBRATION_LEVELS_DB = { min: 5, max: 80, step: 5 } as const;
 
 /** Three pulses are easier to tell from tinnitus than a steady tone. */
 const PULSE = { onMs: 280, offMs: 170, count: 3 };
-export const PRESENTATION_DURATION_MS = PULSE.count * (PULSE.onMs + PULSE.offMs);
 
 export interface Presentation {
   hz: TestFrequencyHz;

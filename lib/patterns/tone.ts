@@ -4,9 +4,11 @@ import { buildSoundPattern } from './channelBuilders';
 import type { ChannelPattern } from './channelPattern';
 import { DEFAULT_TONE } from './presets';
 import type { Tone, ToneOptions } from './schema';
+import { renderAlertWav } from './synthesizer';
 import type { ToneCycle } from './toneKey';
 
 const BEEP_GAP_MS = 200;
+const MAX_PREVIEW_BEEP_COUNT = 3;
 
 export type BandChoice = Pick<ToneOptions, 'band' | 'followsBestBand'>;
 
@@ -31,7 +33,7 @@ export function resolveBand(tone: BandChoice, profile: HearingProfile | null): B
   return tone.followsBestBand ? (profile?.bestBand ?? tone.band) : tone.band;
 }
 
-export function createBeepCycle(band: Band, beepMs: number): ToneCycle {
+function createBeepCycle(band: Band, beepMs: number): ToneCycle {
   return { frequencyHz: BAND_FREQUENCIES_HZ[band], onMs: beepMs, offMs: BEEP_GAP_MS };
 }
 
@@ -41,4 +43,11 @@ export function buildTonePattern(
 ): ChannelPattern {
   const cycle = createBeepCycle(resolveBand(tone, profile), tone.beepMs);
   return buildSoundPattern(cycle, tone.beeps * (cycle.onMs + cycle.offMs));
+}
+
+export function renderBandPreview(
+  band: Band,
+  { beepMs, beeps }: ToneOptions = DEFAULT_TONE,
+): Uint8Array {
+  return renderAlertWav(createBeepCycle(band, beepMs), Math.min(beeps, MAX_PREVIEW_BEEP_COUNT));
 }

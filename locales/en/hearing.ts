@@ -117,7 +117,7 @@ export const hearing = {
     chartPoint: '{{level}} at {{hz}} Hz',
     level: '{{value}} dB HL',
     noResponse: 'no response',
-    noResponseLegend: 'No response',
+    noResponseLegend: 'An arrow means no response',
     instructions:
       'Enter the air-conduction values in dB HL. Leave a box empty if it wasn’t measured, or tap NR for no response.',
     cell: '{{ear}}, {{hz}} Hz',

@@ -5,7 +5,6 @@ export const patterns = {
   seconds_other: '{{count}} seconds',
   units: { ms: 'ms', s: 's', times: 'times' },
   otherApps: '{{count}} other apps',
-  kinds: { blink: 'Flash', vibration: 'Vibration' },
   blinkPresets: {
     'blink-single': { name: 'Single blink', phrase: 'flash once' },
     'blink-double': { name: 'Double blink', phrase: 'flash twice' },
@@ -91,9 +90,17 @@ export const patterns = {
     turnOn: 'Turn it on',
     followsBlink: 'This follows the flash, so the rhythm you choose here is not used.',
     stopFollowing: 'Use its own rhythm',
-    missingHeader: 'Alert',
-    missingTitle: 'This alert no longer exists',
-    missingMessage: 'Its app or its context has been deleted.',
+  },
+  missing: {
+    pattern: {
+      title: 'This pattern no longer exists',
+      message: 'It has been deleted. Apps that used it now use the standard one.',
+    },
+    routingRule: {
+      title: 'This alert no longer exists',
+      message: 'Its app or its context has been deleted.',
+    },
+    goBack: 'Go back',
   },
   editor: {
     title: { blink: 'Blink pattern', vibration: 'Vibration pattern' },
@@ -114,9 +121,8 @@ export const patterns = {
     deleteUnused: 'No app uses it. You can’t undo this.',
     deleteUsed: '{{apps}} will use “{{replacement}}” instead. You can’t undo this.',
     deleted: 'Deleted “{{name}}”',
-    missingTitle: 'This pattern no longer exists',
-    missingMessage: 'It has been deleted. Apps that used it now use the standard one.',
-    goBack: 'Go back',
+    thisPattern: 'this pattern',
+    fixFirst: 'Correct the highlighted values first.',
     cannotTest: '{{reason}}, so you can edit patterns but not test them.',
   },
   blink: {
@@ -138,7 +144,6 @@ export const patterns = {
     record: 'Tap it out',
     segment: 'Buzz {{number}}',
     segmentPosition: 'Buzz {{number}} of {{total}}',
-    segmentList: 'Buzzes',
     add: 'Add a buzz',
     remove: 'Remove buzz {{number}}',
     limit: 'A pattern holds up to {{max}} buzzes.',
@@ -172,7 +177,6 @@ export const patterns = {
     yourHearing: 'Your hearing',
     yourHearingHint: 'New results retune “My best band”',
     bands: 'Bands',
-    beeps: 'Beeps',
     beepMs: 'Length of a beep',
     beepCount: 'Number of beeps',
     saved: 'Sound saved',

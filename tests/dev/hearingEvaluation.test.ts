@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseAudiogramCsv } from '@/dev/hearing/audiogramCsv';
 import { evaluateListener, getBandError } from '@/dev/hearing/simulatedListener';
 import { createThresholds } from '@/tests/support/createThresholds';

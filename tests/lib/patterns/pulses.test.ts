@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildFlashPattern } from '@/lib/patterns/channelBuilders';
 import { listAxisTicks, listPulses } from '@/lib/patterns/pulses';
 

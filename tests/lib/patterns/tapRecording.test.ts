@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { vibrationPatternSchema } from '@/lib/patterns/schema';
 import { convertTapsToSegments } from '@/lib/patterns/tapRecording';
 

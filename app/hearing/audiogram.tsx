@@ -1,0 +1,1 @@
+export { AudiogramScreen as default } from '@/components/hearing/AudiogramScreen';

@@ -1,0 +1,1 @@
+export { ListeningCheckScreen as default } from '@/components/hearing/ListeningCheckScreen';

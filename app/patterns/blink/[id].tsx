@@ -1,0 +1,1 @@
+export { BlinkEditorScreen as default } from '@/components/patterns/BlinkEditorScreen';

@@ -1,0 +1,1 @@
+export { PatternLibraryScreen as default } from '@/components/patterns/PatternLibraryScreen';

@@ -1,0 +1,1 @@
+export { VibrationEditorScreen as default } from '@/components/patterns/VibrationEditorScreen';

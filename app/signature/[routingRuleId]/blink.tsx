@@ -1,0 +1,1 @@
+export { BlinkPickerScreen as default } from '@/components/patterns/PatternPickerScreen';

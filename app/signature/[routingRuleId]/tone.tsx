@@ -1,0 +1,1 @@
+export { TonePickerScreen as default } from '@/components/patterns/TonePickerScreen';

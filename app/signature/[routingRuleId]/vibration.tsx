@@ -1,0 +1,1 @@
+export { VibrationPickerScreen as default } from '@/components/patterns/PatternPickerScreen';

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ListRow, Screen, SegmentedControl } from '@/components/ui';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useAppSelector } from '@/hooks/useStore';
+import {
+  listAppsUsingPattern,
+  PATTERN_CHANNELS,
+  PATTERN_KINDS,
+  type PatternKind,
+} from '@/lib/patterns/usage';
+import { describeApps } from './describePattern';
+import { HardwareNotice } from './HardwareNotice';
+import { PatternList } from './PatternList';
+import { useTestSupervision } from './usePatternTest';
+
+export function PatternLibraryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { playback } = useRuntime().services;
+  const settings = useAppSelector((state) => state.settings);
+  const [kind, setKind] = useState<PatternKind>('blink');
+  useTestSupervision();
+
+  function showKind(nextKind: PatternKind): void {
+    playback.stopTest();
+    setKind(nextKind);
+  }
+
+  function appendUsage(subtitle: string, id: string): string {
+    const labels = listAppsUsingPattern(settings, { kind, id });
+    if (labels.length === 0) return subtitle;
+    return `${subtitle}\n${t('patterns.library.usedBy', { apps: describeApps(t, labels) })}`;
+  }
+
+  return (
+    <Screen
+      title={t('patterns.library.title')}
+      isScrollable={false}
+      footer={
+        <Button
+          icon="add"
+          label={t('patterns.library.create')}
+          onPress={() => router.navigate(`/patterns/${kind}/new`)}
+        />
+      }
+    >
+      <PatternList
+        kind={kind}
+        emptyMessage={t(`patterns.library.empty.${kind}`)}
+        header={
+          <>
+            <SegmentedControl
+              accessibilityLabel={t('patterns.library.kind')}
+              options={PATTERN_KINDS.map((value) => ({
+                value,
+                label: t(`common.channels.${PATTERN_CHANNELS[value]}`),
+              }))}
+              value={kind}
+              onChange={showKind}
+            />
+            <HardwareNotice kind={kind} />
+          </>
+        }
+        renderRow={({ id }, rowProps) => (
+          <ListRow
+            {...rowProps}
+            subtitle={appendUsage(rowProps.subtitle, id)}
+            onPress={() => router.navigate(`/patterns/${kind}/${id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Page } from 'playwright-core';
+import { buildSettings } from '@/dev/buildSettings';
+import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
+import type { Scene } from '@/dev/screenshots/scene';
+import type { SimulatedAppOptions } from '@/dev/simulatedApp';
+import { createHearingProfile } from '@/lib/hearing/bestBand';
+import {
+  EARS,
+  TEST_FREQUENCIES_HZ,
+  type Ear,
+  type HearingProfile,
+  type Threshold,
+} from '@/lib/hearing/schema';
+
+type Levels = Threshold['dbHL'][];
+
+function buildOptions(
+  source: HearingProfile['source'],
+  right: Levels,
+  left: Levels = right,
+): SimulatedAppOptions {
+  const levels: Record<Ear, Levels> = { right, left };
+  const thresholds = EARS.flatMap((ear) =>
+    TEST_FREQUENCIES_HZ.map((hz, index) => ({ ear, hz, dbHL: levels[ear][index] ?? 'noResponse' })),
+  );
+  const createdAt = Date.parse('2027-02-12T10:00:00Z');
+  const hearingProfile = createHearingProfile({ id: 'profile', source, thresholds, createdAt });
+  return { settings: buildSettings({ hearingProfile }) };
+}
+
+function beginCheck(page: Page): Promise<void> {
+  return page.getByRole('button', { name: 'I’m ready' }).click();
+}
+
+export const scenes: Scene[] = [
+  { name: 'intro', route: '/hearing' },
+  {
+    name: 'intro-audiogram-locked',
+    route: '/hearing',
+    options: { isPremium: false },
+    steps: ({ page }) => page.getByRole('tab', { name: 'Audiogram' }).click(),
+  },
+  { name: 'result-audiogram', route: '/hearing', options: TYPICAL_SAMPLE },
+  {
+    name: 'result-speaker-band',
+    route: '/hearing',
+    options: buildOptions('audiogram', [30, 45, 40, 55, 85], [55, 65, 80, 100]),
+    isFullHeight: true,
+  },
+  {
+    name: 'result-check',
+    route: '/hearing',
+    options: buildOptions('calibration', [45, 30, 20, 45, 70]),
+  },
+  { name: 'result-no-band', route: '/hearing', options: buildOptions('calibration', []) },
+  { name: 'check-preparation', route: '/hearing/check' },
+  {
+    name: 'check-playing',
+    route: '/hearing/check',
+    async steps({ page, advanceTime }) {
+      await beginCheck(page);
+      await advanceTime(500);
+    },
+  },
+  {
+    name: 'check-answering',
+    route: '/hearing/check',
+    async steps({ page, advanceTime }) {
+      await beginCheck(page);
+      for (let answerCount = 0; answerCount < 9; answerCount++) {
+        await advanceTime(500);
+        await page.getByRole('button', { name: 'Heard', exact: true }).click();
+      }
+      await advanceTime(500);
+      await advanceTime(2000);
+    },
+  },
+  {
+    name: 'check-muted',
+    route: '/hearing/check',
+    options: { config: { isMediaVolumeMuted: true } },
+    async steps({ page, advanceTime }) {
+      await beginCheck(page);
+      await advanceTime(500);
+    },
+  },
+  {
+    name: 'entry',
+    route: '/hearing/audiogram',
+    options: TYPICAL_SAMPLE,
+    isFullHeight: true,
+    async steps({ page }) {
+      await page.getByRole('checkbox', { name: 'No response: Left ear, 8000 Hz' }).click();
+      await page.getByRole('textbox', { name: 'Right ear, 1000 Hz' }).fill('400');
+    },
+  },
+  { name: 'entry-locked', route: '/hearing/audiogram', options: { isPremium: false } },
+];
