@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenAppPicker } from '@/components/picker/useOpenAppPicker';
+import { NowCard } from '@/components/schedule/NowCard';
 import { PillButton, ScreenList, SectionLabel, TabScreen } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
+            <NowCard />
             <SectionLabel
               title={t('home.yourApps')}
               action={

@@ -1,18 +1,26 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, Screen } from '@/components/ui';
+import { EmptyState, ErrorState, Screen, showToast } from '@/components/ui';
 import { useRuntime } from '@/hooks/useRuntime';
 
 export function StartupFailedScreen(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
+
+  async function retryStartup(): Promise<void> {
+    await runtime.start();
+    if (runtime.store.getState().startup === 'failed') {
+      showToast({ tone: 'danger', message: t('common.startupFailed.retryFailed') });
+    }
+  }
+
   return (
     <Screen>
       <ErrorState
         title={t('common.startupFailed.title')}
         message={t('common.startupFailed.message')}
-        onRetry={() => void runtime.start()}
+        onRetry={() => void retryStartup()}
       />
     </Screen>
   );

@@ -10,12 +10,14 @@ import { useTheme } from '@/hooks/useTheme';
 import { StartupFailedScreen } from './FailureScreens';
 import { RootStack } from './RootStack';
 import { useAppFonts } from './useAppFonts';
+import { useTestFailureToast } from './useTestFailureToast';
 
 export function RootLayout(): ReactNode {
   const { display } = useRuntime().ports;
   const { colors, isDark } = useTheme();
   const startup = useAppSelector((state) => state.startup);
   const isReadyToDraw = useAppFonts() && startup !== 'loading';
+  useTestFailureToast();
 
   useEffect(() => {
     if (isReadyToDraw) display.hideSplashScreen();

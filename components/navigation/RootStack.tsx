@@ -1,5 +1,5 @@
-import { router, Stack, usePathname } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
@@ -33,23 +33,29 @@ function useNoticeNavigation(hasCompletedOnboarding: boolean): void {
 }
 
 export function RootStack(): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const hasCompletedOnboarding = useAppSelector(
     (state) => state.installation.hasCompletedOnboarding,
   );
   useOnboardingRedirect(hasCompletedOnboarding);
   useNoticeNavigation(hasCompletedOnboarding);
 
+  // The navigator's own background shows during transitions.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    >
-      <Stack.Protected guard={hasCompletedOnboarding}>
-        <Stack.Screen name="(tabs)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!hasCompletedOnboarding}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasCompletedOnboarding}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasCompletedOnboarding}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }

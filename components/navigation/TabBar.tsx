@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
         <Text
-          variant={isSelected ? 'captionStrong' : 'caption'}
+          variant="captionStrong"
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { HealthPill } from '@/components/health/HealthPill';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { SPACING } from '@/constants/layout';
 import { TabBar } from './TabBar';
@@ -10,6 +11,7 @@ function renderHeader(): ReactNode {
   return (
     <HeaderBar style={styles.header}>
       <Wordmark />
+      <HealthPill />
     </HeaderBar>
   );
 }

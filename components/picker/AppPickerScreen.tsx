@@ -1,6 +1,13 @@
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import {
   EmptyState,
   ErrorState,
@@ -13,7 +20,9 @@ import {
 } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { useAppSelector } from '@/hooks/useStore';
 import { FREE_APP_RULE_LIMIT } from '@/store/allowance';
+import { selectAppRulesByPackage } from '@/store/ruleSelectors';
 import { indexApps, listPickerItems, type PickerItem } from './pickerItems';
 import { PickerRow } from './PickerRow';
 import { useChooseApp } from './useChooseApp';
@@ -24,13 +33,24 @@ export function AppPickerScreen(): ReactNode {
   const { status, apps, reload } = useInstalledApps();
   const { isLocked, openPremium } = usePremiumGate('appRule');
   const chooseApp = useChooseApp('replace');
+  const rulesByPackage = useAppSelector(selectAppRulesByPackage);
+  const defaultDialerPackage = useAppSelector((state) => state.device.defaultDialerPackage);
+  const list = useRef<FlatList<PickerItem>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const indexedApps = useMemo(() => indexApps(apps, t('common.phoneCalls')), [apps, t]);
+  const indexedApps = useMemo(
+    () => indexApps(apps, t('common.phoneCalls'), rulesByPackage, defaultDialerPackage),
+    [apps, t, rulesByPackage, defaultDialerPackage],
+  );
   const items = useMemo(
     () => listPickerItems(indexedApps, deferredQuery),
     [indexedApps, deferredQuery],
   );
+
+  function handleQueryChange(text: string): void {
+    setQuery(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function renderItem({ item }: { item: PickerItem }): ReactElement {
     if (item.type === 'heading') {
@@ -89,9 +109,14 @@ export function AppPickerScreen(): ReactNode {
   return (
     <Screen title={t('home.picker.title')} isScrollable={false}>
       <View style={styles.search}>
-        <SearchField label={t('home.picker.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('home.picker.search')}
+          value={query}
+          onChangeText={handleQueryChange}
+        />
       </View>
       <ScreenList
+        ref={list}
         data={items}
         renderItem={renderItem}
         ListHeaderComponent={isLocked ? limitNotice : null}

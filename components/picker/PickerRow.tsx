@@ -1,10 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppIcon, Badge, CardSlice, Icon, ListRow } from '@/components/ui';
-import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
-import { getRulePackage, PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
-import { selectAppRulesByPackage } from '@/store/ruleSelectors';
+import { PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
 import type { PickerApp } from './pickerItems';
 import type { ChooseApp } from './useChooseApp';
 
@@ -25,19 +23,16 @@ export const PickerRow = memo(function PickerRow({
 }: PickerRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const rulePackage = useAppSelector((state) =>
-    getRulePackage(app.packageName, state.device.defaultDialerPackage),
-  );
-  const hasRule = useAppSelector((state) => selectAppRulesByPackage(state).has(rulePackage));
 
   function getSubtitle(): string | undefined {
     if (app.packageName === PHONE_CALLS_PACKAGE) return t('home.picker.phoneCallsSubtitle');
-    if (rulePackage === PHONE_CALLS_PACKAGE) return t('home.picker.dialerSubtitle');
+    if (app.rulePackage === PHONE_CALLS_PACKAGE) return t('home.picker.dialerSubtitle');
     return app.isLabelAmbiguous ? app.packageName : undefined;
   }
 
   function renderStatus(): ReactNode {
-    if (hasRule) return <Badge tone="success" icon="checkmark" label={t('home.picker.added')} />;
+    if (app.hasRule)
+      return <Badge tone="success" icon="checkmark" label={t('home.picker.added')} />;
     if (isLocked) {
       return <Icon name="lock-closed" size={18} accessibilityLabel={t('common.premium')} />;
     }

@@ -1,27 +1,42 @@
 import { sortByLabel } from '@/lib/format/sortByLabel';
 import { normalizeText } from '@/lib/notifications/normalizeText';
-import { PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
+import { getRulePackage, PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
+import type { AppRule } from '@/lib/routing/schema';
 import type { InstalledApp } from '@/ports/alertDevice';
 
 export interface PickerApp extends InstalledApp {
   normalizedLabel: string;
   /** Another installed app has the same label. */
   isLabelAmbiguous: boolean;
+  /** The package name under which the app's rule is stored. */
+  rulePackage: string;
+  hasRule: boolean;
 }
 
+type SectionKey = 'seen' | 'other' | 'all' | 'alreadyAdded';
+
 export type PickerItem =
-  | { type: 'heading'; key: 'seen' | 'other' | 'all' }
+  | { type: 'heading'; key: SectionKey }
   | { type: 'app'; key: string; app: PickerApp; isFirst: boolean; isLast: boolean };
 
-/** "Phone calls", then the installed apps by label. Normalises each label once, for every search. */
-export function indexApps(installedApps: InstalledApp[], phoneCallsLabel: string): PickerApp[] {
+/** "Phone calls", then the installed apps by label, with all that a search needs computed once. */
+export function indexApps(
+  installedApps: InstalledApp[],
+  phoneCallsLabel: string,
+  rulesByPackage: Map<string, AppRule>,
+  defaultDialerPackage: string | null,
+): PickerApp[] {
   const phoneCalls = { packageName: PHONE_CALLS_PACKAGE, label: phoneCallsLabel, hasPosted: false };
-  const sortedApps = sortByLabel(installedApps);
-  return [phoneCalls, ...sortedApps].map((app, index, apps) => ({
-    ...app,
-    normalizedLabel: normalizeText(app.label),
-    isLabelAmbiguous: app.label === apps[index - 1]?.label || app.label === apps[index + 1]?.label,
-  }));
+  return [phoneCalls, ...sortByLabel(installedApps)].map((app, index, apps) => {
+    const rulePackage = getRulePackage(app.packageName, defaultDialerPackage);
+    return {
+      ...app,
+      normalizedLabel: normalizeText(app.label),
+      isLabelAmbiguous: [apps[index - 1]?.label, apps[index + 1]?.label].includes(app.label),
+      rulePackage,
+      hasRule: rulesByPackage.has(rulePackage),
+    };
+  });
 }
 
 function toCardItems(apps: PickerApp[]): PickerItem[] {
@@ -34,18 +49,21 @@ function toCardItems(apps: PickerApp[]): PickerItem[] {
   }));
 }
 
-function toSectionItems(key: 'seen' | 'other' | 'all', apps: PickerApp[]): PickerItem[] {
+function toSectionItems(key: SectionKey, apps: PickerApp[]): PickerItem[] {
   return apps.length === 0 ? [] : [{ type: 'heading', key }, ...toCardItems(apps)];
 }
 
 function listSections(apps: PickerApp[]): PickerItem[] {
+  const phoneCalls = apps.slice(0, 1);
   const installedApps = apps.slice(1);
-  const seenApps = installedApps.filter((app) => app.hasPosted);
-  const otherApps = installedApps.filter((app) => !app.hasPosted);
+  const addedApps = installedApps.filter((app) => app.hasRule);
+  const seenApps = installedApps.filter((app) => !app.hasRule && app.hasPosted);
+  const otherApps = installedApps.filter((app) => !app.hasRule && !app.hasPosted);
   return [
-    ...toCardItems(apps.slice(0, 1)),
+    ...toCardItems(phoneCalls),
     ...toSectionItems('seen', seenApps),
     ...toSectionItems(seenApps.length > 0 ? 'other' : 'all', otherApps),
+    ...toSectionItems('alreadyAdded', addedApps),
   ];
 }
 

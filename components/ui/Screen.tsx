@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,9 @@ function Body({ isScrollable = true, children }: BodyProps): ReactNode {
 }
 
 /** A virtualised list with a screen's gutters. */
-export function ScreenList<Item>(listProps: FlatListProps<Item>): ReactNode {
+export function ScreenList<Item>(
+  listProps: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> },
+): ReactNode {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"

@@ -22,7 +22,8 @@ interface ToastContent {
 }
 
 export function showToast(content: ToastContent): void {
-  const needsTime = content.action !== undefined || content.tone === 'danger';
+  const needsTime =
+    content.action !== undefined || content.tone === 'warning' || content.tone === 'danger';
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({
     type: 'message',

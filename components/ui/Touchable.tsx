@@ -35,7 +35,7 @@ export function Touchable({
     <TouchableRipple
       {...pressableProps}
       role={role}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={isDisabled}
       background={{ color: colors.ripple, foreground: true }}
       rippleColor={colors.ripple}

@@ -57,6 +57,7 @@ export const common = {
   },
   startupFailed: {
     title: 'Beckon couldn’t start',
+    retryFailed: 'Your settings still couldn’t be read.',
     message:
       'Your settings couldn’t be read, so alerts are not running. Nothing has been deleted. If this keeps happening, free up some space and restart your phone.',
   },

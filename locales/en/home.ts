@@ -26,14 +26,15 @@ export const home = {
     added: 'Added',
     seen: 'Sends you notifications',
     other: 'Other apps',
-    all: 'All apps',
+    all: 'On your phone',
+    alreadyAdded: 'Already added',
     noMatchTitle: 'No app matches “{{query}}”',
     noMatchMessage:
       'Check the spelling. An app that has no icon on your phone appears here after its first notification.',
     failedTitle: 'Your apps couldn’t be listed',
     failedMessage: 'Android didn’t answer this time. You can still add phone calls.',
     limitTitle: 'The free version covers {{limit}} apps',
-    limitMessage: 'Unlock Premium once to add as many as you like.',
+    limitMessage: 'Buy Premium once to add any number.',
     seePremium: 'See Premium',
   },
 } as const;
