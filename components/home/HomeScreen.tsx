@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenAppPicker } from '@/components/picker/useOpenAppPicker';
 import { NowCard } from '@/components/schedule/NowCard';
+import { StorageWarning } from '@/components/settings/StorageWarning';
 import { PillButton, ScreenList, SectionLabel, TabScreen } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
+            <StorageWarning />
             <NowCard />
             <SectionLabel
               title={t('home.yourApps')}

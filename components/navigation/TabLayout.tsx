@@ -23,6 +23,9 @@ export function TabLayout(): ReactNode {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="schedule" />
+      <Tabs.Screen name="activity" />
+      <Tabs.Screen name="settings" />
     </Tabs>
   );
 }

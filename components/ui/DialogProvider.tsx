@@ -34,7 +34,7 @@ function ConfirmationDialog({
       style={styles.overlay}
       contentStyle={[styles.dialog, { backgroundColor: colors.card }]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Text variant="heading" role="heading">
           {title}
         </Text>

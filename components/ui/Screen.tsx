@@ -22,6 +22,7 @@ function Body({ isScrollable = true, children }: BodyProps): ReactNode {
   if (!isScrollable) return <View style={styles.fill}>{children}</View>;
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[styles.content, styles.spacedContent]}
