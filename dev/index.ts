@@ -1,12 +1,16 @@
 import './preview/preview.css';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { loadPanelFont } from './panel/loadPanelFont';
+import { isWorkbenchPage } from './preview/pageLayout';
 import { PreviewRoot } from './preview/PreviewRoot';
 import { startPreviewApp } from './preview/startPreviewApp';
-import { isWorkbenchPage, showWorkbench } from './preview/workbench';
+import { Workbench } from './preview/Workbench';
+
+loadPanelFont();
 
 if (isWorkbenchPage()) {
-  showWorkbench();
+  registerRootComponent(Workbench);
 } else {
   void startPreviewApp().then((app) => {
     registerRootComponent(() => createElement(PreviewRoot, { app }));

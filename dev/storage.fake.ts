@@ -11,7 +11,7 @@ export interface StorageControls {
   injectWriteFault(writeNumber: number, fault: WriteFault): void;
   /** Counts `multiSet`, `multiRemove` and `clear`. */
   getWriteCount(): number;
-  /** UTF-8 bytes of the values under the keys that start with `keyPrefix`. */
+  /** UTF-8 bytes of the values under the keys that start with `keyPrefix`, which has no digit. */
   getBytesRead(keyPrefix?: string): number;
   getBytesWritten(keyPrefix?: string): number;
   resetCounters(): void;

@@ -13,11 +13,12 @@ const FLAGS = [
 ];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-  );
-  const executablePath = CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  const searchPath: string = process.env.PATH ?? '';
+  const candidates = searchPath
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (executablePath === undefined) {
     throw new Error(
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium, or set CHROMIUM_PATH.`,

@@ -4,6 +4,7 @@ import type { PreviewApp, PreviewSetup, PreviewWindow } from '@/dev/preview/prev
 import type { SimulatedAppOptions } from '@/dev/simulatedApp';
 
 const LOAD_TIMEOUT_MS = 180000;
+const START_TIMEOUT_MS = 45000;
 const ACTION_TIMEOUT_MS = 15000;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const WORKBENCH_VIEWPORT = { width: 1440, height: 920 };
@@ -77,7 +78,7 @@ export async function openPreview(
       await getScreen().waitForFunction(
         () => (window as PreviewWindow).previewApp?.phone.isSplashScreenVisible() === false,
         undefined,
-        { timeout: errors.length > 0 ? ACTION_TIMEOUT_MS : LOAD_TIMEOUT_MS / 3 },
+        { timeout: START_TIMEOUT_MS },
       );
     } catch (cause) {
       throw new Error(`The app did not start at ${route}:\n${errors.join('\n')}`, { cause });
@@ -88,7 +89,7 @@ export async function openPreview(
     callback: (app: PreviewApp, argument: Argument) => Result,
     argument?: Argument,
   ): Promise<Awaited<Result>> {
-    return getScreen().evaluate(`(async () => {
+    return getScreen().evaluate<Awaited<Result>>(`(async () => {
       const result = await (${callback})(window.previewApp, ${JSON.stringify(argument)});
       await window.previewApp.settle();
       return result;

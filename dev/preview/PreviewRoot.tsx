@@ -1,23 +1,18 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { AppRoot } from '@/components/AppRoot';
-import type { SimulatedApp } from '@/dev/simulatedApp';
 import { routeContext } from '@/routeContext';
-import { usePhoneValue } from './usePhoneValue';
+import type { PreviewApp } from './previewWindow';
+import { SystemUi } from './SystemUi';
 
-export function PreviewRoot({ app }: { app: SimulatedApp }): ReactElement {
+export function PreviewRoot({ app }: { app: PreviewApp }): ReactElement {
   const { phone } = app;
-  const processId = usePhoneValue(phone, phone.getProcessId);
-  const fontScale = usePhoneValue(phone, () => phone.state.config.fontScale);
+  const processId = useSyncExternalStore(phone.addChangeListener, phone.getProcessId);
   return (
     <>
       {processId !== null && (
-        // Android recreates the activity for a new process and for a new font size.
-        <AppRoot
-          key={`${processId}-${fontScale}`}
-          runtime={app.runtime}
-          routeContext={routeContext}
-        />
+        <AppRoot key={processId} runtime={app.runtime} routeContext={routeContext} />
       )}
+      <SystemUi app={app} />
     </>
   );
 }

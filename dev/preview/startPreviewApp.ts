@@ -1,27 +1,22 @@
 import { DEFAULT_PHONE_CONFIG } from '@/dev/phone/phoneConfig';
 import type { PhoneState } from '@/dev/phone/phoneState';
+import { buildBrowserFreshInstall } from '@/dev/sample/browserFreshInstall';
 import {
   createSimulatedApp,
-  FRESH_INSTALL,
   startSimulatedApp,
   type SimulatedApp,
   type SimulatedAppOptions,
 } from '@/dev/simulatedApp';
 import type { Ports } from '@/ports';
 import { createBrowserPorts } from './browserPorts';
-import type { PreviewApp, PreviewWindow } from './previewWindow';
+import { hasSimulatorPanel, syncWorkbenchUrl } from './pageLayout';
+import { APP_STARTED_EVENT, type PreviewApp, type PreviewWindow } from './previewWindow';
 import { readSavedPhone, writeSavedPhone } from './savedPhone';
-import { findWorkbenchPanel, syncWorkbenchUrl } from './workbench';
+import { connectSpeaker } from './speaker';
 
 const TICK_INTERVAL_MS = 40;
 
 const previewWindow: PreviewWindow = window;
-let isSavingEnabled = true;
-
-function getBrowserFreshInstall(): SimulatedAppOptions {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return { ...FRESH_INSTALL, startsAt: Date.now(), timeZone };
-}
 
 function restoreApp(state: PhoneState, absenceMs: number, ports: Partial<Ports>): SimulatedApp {
   return createSimulatedApp(
@@ -38,14 +33,13 @@ function restoreApp(state: PhoneState, absenceMs: number, ports: Partial<Ports>)
 
 async function loadApp(isClockRunning: boolean): Promise<SimulatedApp> {
   const setup = previewWindow.previewSetup;
-  // Automation that has no panel answers dialogs through the fakes.
-  const ports = setup && !findWorkbenchPanel() ? {} : createBrowserPorts();
+  const ports = hasSimulatorPanel() ? createBrowserPorts() : {};
   const saved = await readSavedPhone();
   if (saved && 'state' in saved) {
     const absenceMs = isClockRunning ? Math.max(0, Date.now() - saved.savedAt) : 0;
     return restoreApp(saved.state, absenceMs, ports);
   }
-  return startSimulatedApp(saved?.options ?? setup?.options ?? getBrowserFreshInstall(), ports);
+  return startSimulatedApp(saved?.options ?? setup?.options ?? buildBrowserFreshInstall(), ports);
 }
 
 function startTicking(app: PreviewApp, isClockRunning: boolean): void {
@@ -69,22 +63,23 @@ function startTicking(app: PreviewApp, isClockRunning: boolean): void {
 export async function startPreviewApp(): Promise<PreviewApp> {
   const isClockRunning = previewWindow.previewSetup?.isClockRunning ?? true;
   const simulatedApp = await loadApp(isClockRunning);
+  let isReplaced = false;
   const app = Object.assign(simulatedApp, {
     async saveState(): Promise<void> {
-      if (!isSavingEnabled) return;
+      if (isReplaced) return;
       await writeSavedPhone({ state: simulatedApp.phone.state, savedAt: Date.now() });
     },
+    async replacePhone(options: SimulatedAppOptions): Promise<void> {
+      isReplaced = true;
+      await writeSavedPhone({ options });
+      window.parent.location.assign('/');
+    },
   });
+  if (hasSimulatorPanel()) connectSpeaker(app.phone);
   app.phone.openApp();
   await app.settle();
   startTicking(app, isClockRunning);
   previewWindow.previewApp = app;
+  window.parent.dispatchEvent(new CustomEvent(APP_STARTED_EVENT, { detail: app }));
   return app;
-}
-
-/** Discards the phone, and reloads the page with a new one. */
-export async function replacePhone(options: SimulatedAppOptions): Promise<void> {
-  isSavingEnabled = false;
-  await writeSavedPhone({ options });
-  window.parent.location.assign('/');
 }

@@ -5,7 +5,7 @@ export function buildMessage(packageName: string, text: string): NotificationFie
   return { packageName, category: 'msg', importance: 4, title: 'Sam', text };
 }
 
-export const INCOMING_CALL: NotificationFields = {
+export const INCOMING_CALL: NotificationFields & { key: string } = {
   key: 'call',
   packageName: SAMPLE_APPS.phone.packageName,
   category: 'call',

@@ -7,9 +7,9 @@ import { toId } from '@/dev/buildSettings';
 import { OUTPUT_DIRECTORY } from '@/dev/screenshots/captureScene';
 
 export function getPreviewUrl() {
-  const { PREVIEW_URL } = process.env;
-  assert.ok(PREVIEW_URL, 'PREVIEW_URL is not set. Run these tests with `npm run test:e2e`.');
-  return PREVIEW_URL;
+  const previewUrl = process.env.PREVIEW_URL;
+  assert.ok(previewUrl, 'PREVIEW_URL is not set. Run these tests with `npm run test:e2e`.');
+  return previewUrl;
 }
 
 /** A test on a new phone in Chromium. A page error fails it, and a failure leaves a screenshot. */

@@ -49,8 +49,8 @@ export async function renderStartedApp(app: SimulatedApp, route = '/'): Promise<
   );
   const view = render(createRoot());
 
-  async function runInAct<Result>(callback: () => Result, durationMs = 0) {
-    let result!: Awaited<Result>;
+  async function runInAct<Result>(callback: () => Result | Promise<Result>, durationMs = 0) {
+    let result!: Result;
     await act(async () => {
       result = await callback();
       await app.advanceTime(durationMs);
