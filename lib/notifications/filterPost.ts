@@ -6,7 +6,7 @@ import {
   isStatusPost,
 } from './classifyPost';
 import type { IgnoreReason } from './ignoreReason';
-import { MAX_MESSAGE_ID_COUNT, type KeyState, type ShowingPost } from './keyState';
+import { isRingingState, MAX_MESSAGE_ID_COUNT, type KeyState, type ShowingPost } from './keyState';
 import { matchKeywords, type KeywordLists } from './keywords';
 import { compareMessages, type MessageComparison } from './messages';
 import type { PostedNotification } from './postedNotification';
@@ -79,9 +79,7 @@ function findIgnoreReason(input: FilterInput, analysis: PostAnalysis): IgnoreRea
   const previousPost = input.previous?.post ?? null;
   const previousText = input.previous?.text;
 
-  if (isRingingPost(post)) {
-    return previousPost && previousPost.ringingSince !== null ? 'stillRinging' : null;
-  }
+  if (isRingingPost(post)) return isRingingState(input.previous) ? 'stillRinging' : null;
   if (post.callType !== null) return 'callInProgress';
   if (isStatusPost(post)) return 'statusUpdate';
   if (post.isGroupSummary && input.hasShowingChild) return 'groupSummary';
@@ -107,6 +105,7 @@ function createNextState(
 ): KeyState {
   const previousPost = previous?.post ?? null;
   const isRinging = isRingingPost(post);
+  const wasRinging = isRingingState(previous);
   // Later updates are compared with the last post that could have alerted.
   const keptPost = ignoreReason === 'silentUpdate' ? previousPost : null;
   const olderMessageIds = previous?.messageIds.filter((id) => !messages.messageIds.includes(id));
@@ -124,7 +123,7 @@ function createNextState(
         previousPost && isEmptyText(text) ? previousPost.criticalKeywords : allCriticalKeywords,
       lastEventAt: ignoreReason === null ? now : (previousPost?.lastEventAt ?? null),
       ringingSince: isRinging ? (previousPost?.ringingSince ?? now) : null,
-      isRepeating: isRinging && (previousPost?.isRepeating ?? false),
+      pendingUrgency: isRinging === wasRinging ? (previousPost?.pendingUrgency ?? null) : null,
     },
   };
 }

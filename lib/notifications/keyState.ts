@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { urgencySchema } from '@/lib/urgency/urgency';
 import type { PostText } from './postText';
 
 export const MAX_RINGING_MS = 2 * 60_000;
@@ -17,8 +18,8 @@ const showingPostSchema = z.object({
   lastEventAt: z.number().nullable(),
   /** When the key started ringing; null while it is not ringing. */
   ringingSince: z.number().nullable(),
-  /** Beckon repeats the pattern for this ringing: it fired, and the user has not stopped it. */
-  isRepeating: z.boolean(),
+  /** The urgency of the key's alert while it rings or waits its turn: a restart resumes it. */
+  pendingUrgency: urgencySchema.nullable(),
 });
 export type ShowingPost = z.infer<typeof showingPostSchema>;
 
@@ -51,9 +52,17 @@ export function isExpiredKeyState(state: KeyState, now: number): boolean {
   return state.post === null && now - state.updatedAt >= MESSAGE_RETENTION_MS;
 }
 
+export function isRingingState(state: KeyState | undefined): boolean {
+  return (state?.post?.ringingSince ?? null) !== null;
+}
+
 export function getRemainingRingingMs({ ringingSince }: ShowingPost, now: number): number {
   if (ringingSince === null) return 0;
   return Math.min(MAX_RINGING_MS, Math.max(0, ringingSince + MAX_RINGING_MS - now));
+}
+
+export function hasOutlastedRinging({ post }: KeyState, now: number): boolean {
+  return post !== null && post.ringingSince !== null && getRemainingRingingMs(post, now) === 0;
 }
 
 export function withPostChanges(state: KeyState, changes: Partial<ShowingPost>): KeyState {

@@ -1,7 +1,7 @@
 import { needsChildWait } from '@/lib/notifications/filterPost';
 import { hashText } from '@/lib/notifications/hashText';
 import {
-  getRemainingRingingMs,
+  hasOutlastedRinging,
   isExpiredKeyState,
   withPostChanges,
 } from '@/lib/notifications/keyState';
@@ -15,6 +15,7 @@ import type { Service, ServiceDependencies } from '@/services/service';
 import { selectAppRulesById, selectAppRulesBySourcePackage } from '@/store/ruleSelectors';
 import { createKeyStateStore, type KeyAddress } from './keyStateStore';
 import { startNativeRuleSync } from './nativeRuleSync';
+import { createPendingAlerts } from './pendingAlerts';
 import { createPostHandler, type RulePost } from './postHandler';
 import { createReminders } from './reminders';
 import type { AlertSchedule } from './router';
@@ -35,7 +36,14 @@ export function createAlertEngine(
   const { ports, store, t, log, tasks } = dependencies;
   const keyStates = createKeyStateStore(dependencies);
   const reminders = createReminders(dependencies, playback, schedule);
-  const posts = createPostHandler(dependencies, { playback, schedule, keyStates, reminders });
+  const pendingAlerts = createPendingAlerts(dependencies, playback, schedule, keyStates);
+  const posts = createPostHandler(dependencies, {
+    playback,
+    schedule,
+    keyStates,
+    reminders,
+    pendingAlerts,
+  });
   const waitingSummaries = new Map<string, { rulePost: RulePost; cancelTimer: CancelTimer }>();
 
   function hashKey(key: string): string {
@@ -90,13 +98,13 @@ export function createAlertEngine(
       posts.seedPost(rulePost);
     } else {
       // Dialers reuse one key. Ringing that outlasts the limit unobserved is a new call.
-      if (state?.post && getRemainingRingingMs(state.post, ports.clock.getTime()) === 0) {
-        const changes = { ringingSince: null, isRepeating: false };
+      if (state && hasOutlastedRinging(state, ports.clock.getTime())) {
+        const changes = { ringingSince: null, pendingUrgency: null };
         keyStates.setState(rulePost, withPostChanges(state, changes));
       }
       receivePost(rulePost);
     }
-    posts.resumeRinging(rulePost);
+    pendingAlerts.resumeAlert(rulePost, appRule);
   }
 
   function receiveReplay(notifications: PostedNotification[]): void {
@@ -126,10 +134,6 @@ export function createAlertEngine(
   function stopAlerts(): void {
     playback.removeAlerts(() => true);
     reminders.endAllReminders();
-    for (const [address, state] of keyStates.listStates()) {
-      if (!state.post?.isRepeating) continue;
-      keyStates.setState(address, withPostChanges(state, { isRepeating: false }));
-    }
   }
 
   function handleEvent(event: DeviceEvent): void {

@@ -11,26 +11,26 @@ interface AppAlertOptions {
   settings: Settings;
   keyHash: string;
   urgency: Urgency;
-  isRinging: boolean;
-  repeatsUntil?: number;
+  /** For a ringing post, the monotonic time at which its ringing ends at the latest. */
+  ringsUntil?: number;
 }
 
-function getPriority({ appRule, urgency, isRinging }: AppAlertOptions): number {
+function getPriority({ appRule, urgency, ringsUntil }: AppAlertOptions): number {
   if (isCriticalAlert({ urgency, isCriticalApp: appRule.isCritical })) return PRIORITY.critical;
-  return isRinging ? PRIORITY.ringing : PRIORITY.normal;
+  return ringsUntil === undefined ? PRIORITY.normal : PRIORITY.ringing;
 }
 
 export function createAppAlert(options: AppAlertOptions): Alert {
-  const { appRule, routingRule, settings, keyHash, isRinging, repeatsUntil } = options;
+  const { appRule, routingRule, settings, keyHash, ringsUntil } = options;
   return {
     sourceId: appRule.id,
     priority: getPriority(options),
     patterns: buildSignature(routingRule, settings),
-    repeatsUntil,
+    repeatsUntil: appRule.repeatsWhileRinging ? ringsUntil : undefined,
     app: {
       rule: appRule,
       keyHash,
-      isRinging,
+      isRinging: ringsUntil !== undefined,
       buildSubstitute: (channel) => buildChannelPattern(channel, routingRule, settings),
     },
   };

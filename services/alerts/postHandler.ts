@@ -1,19 +1,13 @@
 import { isOngoingPost, isRingingPost } from '@/lib/notifications/classifyPost';
 import { filterPost, seedKeyState, type FilterInput } from '@/lib/notifications/filterPost';
-import {
-  getRemainingRingingMs,
-  toRemovedKeyState,
-  withPostChanges,
-  type KeyState,
-} from '@/lib/notifications/keyState';
+import { isRingingState, toRemovedKeyState } from '@/lib/notifications/keyState';
 import type { PostedNotification } from '@/lib/notifications/postedNotification';
 import type { AppRule } from '@/lib/routing/schema';
 import type { Playback } from '@/services/playback/playback';
 import type { ServiceDependencies } from '@/services/service';
 import { postIgnored } from '@/store/appActivity';
-import { selectEffectiveRoutingRule } from '@/store/ruleSelectors';
-import { createAppAlert } from './appAlert';
 import type { KeyAddress, KeyStateStore } from './keyStateStore';
+import type { PendingAlerts } from './pendingAlerts';
 import type { Reminders } from './reminders';
 import { createRouter, type AlertSchedule } from './router';
 
@@ -30,8 +24,6 @@ export interface PostHandler {
   handleRemoval(address: KeyAddress, isByUser: boolean): void;
   /** Records a replayed post that was handled earlier or predates its rule, without alerting. */
   seedPost(rulePost: RulePost): void;
-  /** Repeats the pattern again for a call that is still ringing after a restart. */
-  resumeRinging(rulePost: RulePost): void;
 }
 
 interface Collaborators {
@@ -39,15 +31,12 @@ interface Collaborators {
   schedule: AlertSchedule;
   keyStates: KeyStateStore;
   reminders: Reminders;
-}
-
-function isRingingState(state: KeyState | undefined): boolean {
-  return (state?.post?.ringingSince ?? null) !== null;
+  pendingAlerts: PendingAlerts;
 }
 
 export function createPostHandler(
   dependencies: ServiceDependencies,
-  { playback, schedule, keyStates, reminders }: Collaborators,
+  { playback, schedule, keyStates, reminders, pendingAlerts }: Collaborators,
 ): PostHandler {
   const { store } = dependencies;
   const { clock } = dependencies.ports;
@@ -69,7 +58,7 @@ export function createPostHandler(
   }
 
   function handlePost(rulePost: RulePost): void {
-    const { post, appRule, appRuleId, keyHash } = rulePost;
+    const { post, appRuleId, keyHash } = rulePost;
     const input = createFilterInput(rulePost);
     const { ignoreReason, matches, hasNewReply, state } = filterPost(input);
     const isRinging = isRingingPost(post);
@@ -77,18 +66,14 @@ export function createPostHandler(
     if (hasStoppedRinging) endRinging(keyHash);
 
     const event = ignoreReason === null ? router.routeEvent({ ...rulePost, matches }) : null;
-    const hasFired = event?.action === 'fired';
-    const startsRepeating = hasFired && isRinging && appRule.repeatsWhileRinging;
-    keyStates.setState(
-      rulePost,
-      startsRepeating ? withPostChanges(state, { isRepeating: true }) : state,
-    );
+    keyStates.setState(rulePost, state);
 
     const isCallInProgress = !isRinging && (post.callType !== null || isOngoingPost(post));
     if (event || !isCallInProgress) reminders.inheritReminder(rulePost, event !== null);
     if (hasNewReply || (hasStoppedRinging && isCallInProgress)) reminders.endReminder(keyHash);
-    if (hasFired) {
+    if (event?.action === 'fired') {
       const { contextId, urgency } = event;
+      pendingAlerts.trackAlert(rulePost, urgency);
       const isAllowedByDnd = store.getState().device.isDndOn && !post.isBlockedByDnd;
       reminders.startReminder(keyHash, { appRuleId, contextId, urgency, isAllowedByDnd });
     }
@@ -117,28 +102,5 @@ export function createPostHandler(
     if (state !== input.previous) keyStates.setState(rulePost, state);
   }
 
-  function resumeRinging(rulePost: RulePost): void {
-    const { appRule, keyHash } = rulePost;
-    const showingPost = keyStates.getState(rulePost)?.post;
-    if (!showingPost?.isRepeating) return;
-    const remainingMs = getRemainingRingingMs(showingPost, clock.getTime());
-    const isPlaying = playback.listAlerts().some(({ app }) => app?.keyHash === keyHash);
-    const state = store.getState();
-    const { contextId } = schedule.getCurrentSchedule();
-    const routingRule = selectEffectiveRoutingRule(state, appRule.id, contextId);
-    if (remainingMs === 0 || isPlaying || !routingRule) return;
-    playback.playAlert(
-      createAppAlert({
-        appRule,
-        routingRule,
-        keyHash,
-        settings: state.settings,
-        urgency: showingPost.criticalKeywords.length > 0 ? 'critical' : 'high',
-        isRinging: true,
-        repeatsUntil: clock.getMonotonicTime() + remainingMs,
-      }),
-    );
-  }
-
-  return { handlePost, handleRemoval, seedPost, resumeRinging };
+  return { handlePost, handleRemoval, seedPost };
 }

@@ -96,13 +96,11 @@ export function createReminders(
     const { contextId } = schedule.getCurrentSchedule();
     const routingRule = selectEffectiveRoutingRule(state, reminder.appRuleId, contextId);
     if (!appRule || !routingRule || !hasChannelOn(routingRule)) return false;
-    const isStillPlaying = playback.listAlerts().some(({ app }) => app?.keyHash === keyHash);
+    const isStillPlaying = playback.listKeyAlerts(keyHash).length > 0;
     if (isStillPlaying || isHeld(reminder, appRule)) return false;
     const { settings } = state;
     const { urgency, playedCount } = reminder;
-    playback.playAlert(
-      createAppAlert({ appRule, routingRule, settings, keyHash, urgency, isRinging: false }),
-    );
+    playback.playAlert(createAppAlert({ appRule, routingRule, settings, keyHash, urgency }));
     const message = t('alerts.reminder', { number: playedCount + 1, total });
     log.append({
       type: 'alert',

@@ -108,11 +108,16 @@ export function createRouter(
     let channels: NotificationEvent['channels'] = [];
     if (decision.action === 'fired') {
       const monotonicTime = clock.getMonotonicTime();
-      const isRepeating = isRinging && appRule.repeatsWhileRinging;
-      const repeatsUntil = isRepeating ? monotonicTime + MAX_RINGING_MS : undefined;
-      const options = { appRule, routingRule, settings, keyHash, urgency, isRinging, repeatsUntil };
-      const alert = createAppAlert(options);
-      if (isRepeating || !hasFallbackPlayed) playback.playAlert(alert);
+      const ringsUntil = isRinging ? monotonicTime + MAX_RINGING_MS : undefined;
+      const alert = createAppAlert({
+        appRule,
+        routingRule,
+        settings,
+        keyHash,
+        urgency,
+        ringsUntil,
+      });
+      if (!hasFallbackPlayed || alert.repeatsUntil !== undefined) playback.playAlert(alert);
       if (!isRinging) lastAlertsByApp.set(appRule.id, { monotonicTime, urgency });
       channels = alert.patterns.map(({ channel }) => channel);
     }

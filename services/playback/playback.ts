@@ -29,7 +29,10 @@ export interface Playback extends Service {
   removeAlerts(predicate: (alert: Alert) => boolean): void;
   /** The alerts that are playing, queued or ringing. */
   listAlerts(): Alert[];
+  listKeyAlerts(keyHash: string): Alert[];
   getPlayingAlert(channel: Channel): Alert | null;
+  /** Calls `listener` whenever an alert may have started, ended or been dropped. */
+  addChangeListener(listener: () => void): void;
 }
 
 function isTest({ sourceId }: Alert): boolean {
@@ -57,6 +60,7 @@ export function createPlayback(
   };
   const allQueues = Object.values(queues);
   const unavailableChannelsByAlert = new WeakMap<Alert, Set<Channel>>();
+  const changeListeners: (() => void)[] = [];
   let latestTest: PlayingTest | null = null;
 
   function listAlerts(): Alert[] {
@@ -75,6 +79,7 @@ export function createPlayback(
   function publishState(): void {
     flashMarker.setFlashingAlert(queues.flash.getPlayingAlert());
     updateExpiryDeadline();
+    for (const listener of changeListeners) listener();
     const alerts = listAlerts();
     const activity: PlaybackActivity = {
       isActive: alerts.length > 0,
@@ -134,6 +139,8 @@ export function createPlayback(
     load: flashMarker.load,
     start: flashMarker.reportInterruptedFlash,
     reset: () => removeAlerts(() => true),
+    addChangeListener: (listener) => changeListeners.push(listener),
+    listKeyAlerts: (keyHash) => listAlerts().filter(({ app }) => app?.keyHash === keyHash),
     stopTest: () => removeAlerts(isTest),
     getPlayingAlert: (channel) => queues[channel].getPlayingAlert(),
 

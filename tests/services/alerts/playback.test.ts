@@ -117,6 +117,27 @@ describe('queueing', () => {
     expect(isKeyFlashing(app, 'mail')).toBe(true);
   });
 
+  test('an alert that is waiting when the process dies plays after the restart', async () => {
+    const app = await startWithLongFlashes();
+    await postText(app, 'chat', CHAT);
+    await postText(app, 'mail', MAIL);
+
+    await app.restartProcess();
+
+    expect([isKeyActive(app, 'chat'), isKeyFlashing(app, 'mail')]).toEqual([false, true]);
+  });
+
+  test('an alert that has had its turn does not play again after a restart', async () => {
+    const app = await startWithLongFlashes();
+    await postText(app, 'chat', CHAT);
+    await postText(app, 'mail', MAIL);
+    await app.advanceTime(11000);
+
+    await app.restartProcess();
+
+    expect(app.phone.getPlayingChannels()).toEqual([]);
+  });
+
   test('Stop on the service notification ends what plays, waits and rings', async () => {
     const app = await startWithLongFlashes();
     await app.postNotification(INCOMING_CALL);
