@@ -18,11 +18,13 @@ import { PermissionNotice } from './PermissionNotice';
 interface CalendarKeywordsSectionProps {
   keywords: string[];
   onChange(keywords: string[]): void;
+  onDraftChange(text: string): void;
 }
 
 export function CalendarKeywordsSection({
   keywords,
   onChange,
+  onDraftChange,
 }: CalendarKeywordsSectionProps): ReactNode {
   const { t } = useTranslation();
   const { isLocked } = usePremiumGate('calendarTrigger');
@@ -50,6 +52,7 @@ export function CalendarKeywordsSection({
               <KeywordInput
                 label={t('schedule.editor.keywordLabel')}
                 existingKeywords={keywords}
+                onDraftChange={onDraftChange}
                 onAdd={(keyword) => onChange([...keywords, keyword])}
               />
             )}
@@ -57,7 +60,7 @@ export function CalendarKeywordsSection({
         )}
         {isLocked && (
           <ListRow
-            icon="calendar"
+            icon="add"
             title={t('schedule.editor.calendarLocked')}
             subtitle={t('schedule.editor.calendarLockedHint')}
             badge={<Badge icon="lock-closed" label={t('common.premium')} />}

@@ -14,9 +14,13 @@ import {
 } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { validateContext } from '@/lib/schedule/contextDraft';
+import { validateContext, type ContextProblems } from '@/lib/schedule/contextDraft';
 import { QUIET_HOURS_MODES, type Context } from '@/lib/schedule/schema';
-import { MAX_NAME_LENGTH } from '@/lib/settings/fieldSchemas';
+import {
+  MAX_KEYWORD_COUNT,
+  MAX_KEYWORD_LENGTH,
+  MAX_NAME_LENGTH,
+} from '@/lib/settings/fieldSchemas';
 import { settingsActions } from '@/store/settings';
 import { CalendarKeywordsSection } from './CalendarKeywordsSection';
 import { ColourPicker } from './ColourPicker';
@@ -33,11 +37,12 @@ export function ContextEditor({ initialContext, isNew }: ContextEditorProps): Re
   const dispatch = useAppDispatch();
   const contexts = useAppSelector((state) => state.settings.contexts);
   const [draft, setDraft] = useState(initialContext);
+  const [typedKeyword, setTypedKeyword] = useState('');
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const { allowLeaving } = useUnsavedChangesGuard(
-    JSON.stringify(draft) !== JSON.stringify(initialContext),
+    typedKeyword.trim() !== '' || JSON.stringify(draft) !== JSON.stringify(initialContext),
   );
-  const validation = validateContext(draft, contexts);
+  const validation = validateContext(draft, contexts, typedKeyword);
   const problems = hasTriedSaving && 'problems' in validation ? validation.problems : null;
 
   function changeDraft(changes: Partial<Context>): void {
@@ -49,12 +54,18 @@ export function ContextEditor({ initialContext, isNew }: ContextEditorProps): Re
     goBack();
   }
 
+  function describeProblems({ name, keyword }: ContextProblems): string {
+    if (name) return t('schedule.editor.fixName');
+    if (!keyword) return t('schedule.editor.fixDays');
+    const limits = { maxLength: MAX_KEYWORD_LENGTH, maxCount: MAX_KEYWORD_COUNT };
+    return t(`rules.keywords.problem.${keyword}`, limits);
+  }
+
   function saveContext(): void {
     if ('problems' in validation) {
       setHasTriedSaving(true);
       // The field at fault may be scrolled out of view.
-      const hint = validation.problems.name ? 'fixName' : 'fixDays';
-      showToast({ message: t(`schedule.editor.${hint}`), tone: 'danger' });
+      showToast({ message: describeProblems(validation.problems), tone: 'danger' });
       return;
     }
     dispatch(settingsActions.contextSaved(validation.context));
@@ -96,6 +107,7 @@ export function ContextEditor({ initialContext, isNew }: ContextEditorProps): Re
           />
           <CalendarKeywordsSection
             keywords={draft.calendarKeywords}
+            onDraftChange={setTypedKeyword}
             onChange={(calendarKeywords) => changeDraft({ calendarKeywords })}
           />
         </>

@@ -7,15 +7,16 @@ import { PermissionNotice } from './PermissionNotice';
 import { QuietHoursSection } from './QuietHoursSection';
 
 const SECTIONS = ['quietHours', 'contexts'] as const;
+type ScheduleSection = (typeof SECTIONS)[number];
 
 export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('quietHours');
+  const [section, setSection] = useState<ScheduleSection>('quietHours');
   const needsAlarm = useAppSelector((state) => state.currentSchedule.nextBoundaryAt !== null);
 
   return (
     <TabScreen title={t('schedule.title')}>
-      <SegmentedControl
+      <SegmentedControl<ScheduleSection>
         accessibilityLabel={t('schedule.sectionsLabel')}
         options={SECTIONS.map((value) => ({ value, label: t(`schedule.${value}.title`) }))}
         value={section}

@@ -27,7 +27,7 @@ export function useSpanFormat(): SpanFormatter {
   function formatRun(run: number[]): string {
     const names = run.map((weekday) => formatWeekday(weekday, 'short'));
     if (names.length < 3) return names.join(', ');
-    return t('schedule.days.range', { first: names[0], last: names.at(-1) });
+    return t('schedule.days.range', { first: names[0] ?? '', last: names.at(-1) ?? '' });
   }
 
   return {

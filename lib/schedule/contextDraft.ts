@@ -1,3 +1,4 @@
+import { validateKeyword } from '@/lib/notifications/keywords';
 import { normalizeText } from '@/lib/notifications/normalizeText';
 import { MAX_NAME_LENGTH } from '@/lib/settings/fieldSchemas';
 import { CONTEXT_COLOURS, type Context, type TimeTrigger } from './schema';
@@ -12,6 +13,7 @@ export interface ContextProblems {
   name: 'blank' | 'duplicate' | 'tooLong' | null;
   /** The indexes of the time triggers that have no weekday. */
   emptyTriggerIndexes: number[];
+  keyword: 'tooLong' | 'tooMany' | null;
 }
 
 /** Starts with a colour that no other context has, while one is left. */
@@ -40,15 +42,26 @@ function findNameProblem(context: Context, contexts: readonly Context[]): Contex
   return isDuplicate ? 'duplicate' : null;
 }
 
+/** `typedKeyword` is text that the user has typed and not added. It is saved too, never dropped. */
 export function validateContext(
   draft: Context,
   contexts: readonly Context[],
+  typedKeyword = '',
 ): { context: Context } | { problems: ContextProblems } {
   const context = { ...draft, name: draft.name.trim().replace(/\s+/g, ' ') };
-  const name = findNameProblem(context, contexts);
-  const emptyTriggerIndexes = draft.timeTriggers.flatMap(({ weekdays }, index) =>
-    weekdays.length === 0 ? [index] : [],
-  );
-  if (name === null && emptyTriggerIndexes.length === 0) return { context };
-  return { problems: { name, emptyTriggerIndexes } };
+  const problems: ContextProblems = {
+    name: findNameProblem(context, contexts),
+    emptyTriggerIndexes: draft.timeTriggers.flatMap(({ weekdays }, index) =>
+      weekdays.length === 0 ? [index] : [],
+    ),
+    keyword: null,
+  };
+  const keywordResult = validateKeyword(typedKeyword, draft.calendarKeywords);
+  if ('keyword' in keywordResult) {
+    context.calendarKeywords = [...draft.calendarKeywords, keywordResult.keyword];
+  } else if (keywordResult.problem === 'tooLong' || keywordResult.problem === 'tooMany') {
+    problems.keyword = keywordResult.problem;
+  }
+  const hasProblems = problems.name || problems.keyword || problems.emptyTriggerIndexes.length > 0;
+  return hasProblems ? { problems } : { context };
 }

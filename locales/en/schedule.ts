@@ -95,10 +95,10 @@ export const schedule = {
     noDaysTitle: 'No days chosen',
     noDays: 'Choose at least one day, or remove this time.',
     calendarTitle: 'During calendar events',
-    keywordLabel: 'Word in the event’s title',
-    keywordHint: 'Switch while an event with one of these words in its title is on.',
-    calendarLocked: 'Calendar triggers',
-    calendarLockedHint: 'Switch when an event starts',
+    keywordLabel: 'Word to look for',
+    keywordHint: 'Beckon switches during any event that has one of these words in its title.',
+    calendarLocked: 'Add a word',
+    calendarLockedHint: 'Switch with your calendar',
     quietTitle: 'Quiet hours in this context',
     quietModes: {
       inherit: { title: 'As usual', subtitle: 'Your weekly quiet hours apply' },
@@ -168,7 +168,7 @@ export const schedule = {
   },
   quietSheet: {
     title: 'Quiet until…',
-    subtitle: 'Alerts are held, and you get a summary afterwards',
+    subtitle: 'You get a summary afterwards',
     hours_one: 'For 1 hour',
     hours_other: 'For {{count}} hours',
     until: 'Until {{time}}',

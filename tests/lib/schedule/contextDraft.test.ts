@@ -31,6 +31,12 @@ test('a trigger without a weekday is reported by its index', () => {
   const timeTriggers = [createTrigger([1], '09:00', '17:00'), createTrigger([], '09:00', '17:00')];
 
   expect(validateContext({ ...WORK, timeTriggers }, [WORK])).toEqual({
-    problems: { name: null, emptyTriggerIndexes: [1] },
+    problems: { name: null, emptyTriggerIndexes: [1], keyword: null },
+  });
+});
+
+test('a typed keyword that is too long blocks the save', () => {
+  expect(validateContext(WORK, [WORK], 'x'.repeat(101))).toMatchObject({
+    problems: { keyword: 'tooLong' },
   });
 });
