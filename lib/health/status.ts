@@ -2,7 +2,7 @@ import type { DeviceStatus } from './deviceStatus';
 import type { HealthProblem, HealthState } from './schema';
 
 export const CHECK_INTERVAL_MS = 5 * 60_000;
-export const MAX_CONFIRMATION_AGE_MS = 15 * 60_000;
+const MAX_CONFIRMATION_AGE_MS = 15 * 60_000;
 
 export type HealthStatus = 'green' | 'amber' | 'red';
 
