@@ -141,10 +141,7 @@ export function ImportPreview({
           label={
             choiceLimit === null
               ? t('backup.import.action')
-              : t('backup.import.actionWithCount', {
-                  chosen: chosenAppRuleIds.size,
-                  limit: choiceLimit,
-                })
+              : t('backup.import.actionWithCount', { count: chosenAppRuleIds.size })
           }
           isBusy={isImporting}
           isDisabled={choiceLimit !== null && chosenAppRuleIds.size === 0}

@@ -18,7 +18,7 @@ const newerVersionSchema = z.object({ formatVersion: z.number().gt(BACKUP_FORMAT
 const backupSchema = z.object({
   formatVersion: z.literal(BACKUP_FORMAT_VERSION),
   // The time is only shown, so no file is refused for it.
-  exportedAt: z.iso.datetime({ offset: true }).transform(Date.parse).nullable().catch(null),
+  exportedAt: z.string().transform(Date.parse).pipe(z.int()).nullable().catch(null),
   settings: settingsSchema,
 });
 
@@ -47,7 +47,8 @@ export function parseBackup(fileText: string): ParseResult {
   try {
     file = JSON.parse(text);
   } catch {
-    return { refusal: { cause: text.startsWith('{') ? 'malformed' : 'foreign' } };
+    const resemblesBackup = text.startsWith('{') || text.includes(BACKUP_FORMAT);
+    return { refusal: { cause: resemblesBackup ? 'malformed' : 'foreign' } };
   }
   return validateBackup(file);
 }

@@ -77,7 +77,7 @@ export const settings = {
     confirmTitle: 'Delete all data?',
     confirmMessage:
       'All alerts will stop. Your apps, patterns, schedule, hearing profile and activity will be deleted for good. A premium purchase can be restored afterwards.',
-    confirm: 'Delete everything',
+    confirm: 'Delete all',
     busy: 'Deleting…',
     done: 'All data deleted',
     failed: 'Beckon couldn’t finish deleting. Your settings are still here. Try again.',

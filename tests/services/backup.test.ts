@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FAKE_PURCHASE_TOKEN } from '@/dev/billing.fake';
 import { startSimulatedApp } from '@/dev/simulatedApp';
 import { formatBackup, MAX_BACKUP_BYTES } from '@/lib/backup/backupFile';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSettings, getRoutingRuleId } from '@/dev/buildSettings';
 import type { SimulatedApp } from '@/dev/simulatedApp';
 import { BANDS } from '@/lib/hearing/bands';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatBackup } from '@/lib/backup/backupFile';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { FULL_SETTINGS } from '@/tests/support/storageFixtures';
@@ -41,6 +41,7 @@ test.each([
   ['an empty file', 'empty', ' \n'],
   ['other text', 'foreign', 'name,phone\nAda,123'],
   ['another app’s JSON', 'foreign', '{"settings":{}}'],
+  ['an export with a comment added', 'malformed', `// Mum’s phone\n${TEXT}`],
   ['a JSON array', 'foreign', '[]'],
   ['a newer format', 'newerFormat', '{"format":"beckon-settings","formatVersion":2}'],
 ])('%s is refused as %s', (_name, cause, text) => {

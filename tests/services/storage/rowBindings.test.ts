@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { z } from 'zod';
 import { bindList, bindMap } from '@/services/storage/rowBindings';
 import { openRecordStore } from './openRecordStore';
