@@ -34,7 +34,7 @@ export function SimulatorPanel({ app }: { app: PreviewApp }): ReactElement {
       <header className="panel-header">
         <div>
           <h1>Simulator</h1>
-          <p className="panel-hint">Stands in for Android. The app on the phone is the real one.</p>
+          <p className="panel-hint">Stands in for Android around the real app.</p>
         </div>
         <div className="panel-clock">
           <strong>{formatPhoneTime(phone.state, 'HH:mm:ss')}</strong>

@@ -75,10 +75,6 @@
   gap: 14px;
 }
 
-.panel-grid[role='tabpanel'] {
-  align-items: start;
-}
-
 .panel-card,
 .panel-stack {
   display: flex;
@@ -92,6 +88,10 @@
   border: 1px solid var(--panel-border);
   border-radius: 16px;
   background: var(--panel-card);
+}
+
+.panel-stack > :last-child {
+  flex: 1;
 }
 
 .panel-tabs {

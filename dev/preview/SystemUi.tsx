@@ -7,15 +7,14 @@ import type { SimulatedPhone } from '@/dev/simulatedPhone';
 import { hasSimulatorPanel, isInsideWorkbench } from './pageLayout';
 import type { PreviewApp } from './previewWindow';
 
-interface PhoneProps {
-  phone: SimulatedPhone;
-}
-
-function SystemBars({ phone: { state } }: PhoneProps): ReactElement {
+function SystemBars({ app }: { app: PreviewApp }): ReactElement {
+  const { state } = app.phone;
+  const { appearance } = app.getState().settings;
+  const colorScheme = appearance === 'system' ? 'light dark' : appearance;
   const time = formatPhoneTime(state, state.config.uses24HourClock ? 'HH:mm' : 'h:mm');
   // CSS draws the time, so that a test's search for text finds only the app's.
   return (
-    <div className="system-bars" data-time={time} aria-hidden>
+    <div className="system-bars" data-time={time} style={{ colorScheme }} aria-hidden>
       <svg viewBox="0 0 62 14">
         {state.config.isDndOn && <path d="M7 1a6 6 0 1 1 0 12A6 6 0 0 1 7 1ZM3.5 6v2h7V6Z" />}
         <path d="M21 13 33 1v12ZM40 2h18v3h2v4h-2v3H40Z" />
@@ -24,7 +23,7 @@ function SystemBars({ phone: { state } }: PhoneProps): ReactElement {
   );
 }
 
-function Launcher({ phone }: PhoneProps): ReactElement {
+function Launcher({ phone }: { phone: SimulatedPhone }): ReactElement {
   return (
     <div className="system-launcher">
       <strong>{formatPhoneTime(phone.state, 'HH:mm')}</strong>
@@ -56,7 +55,7 @@ export function SystemUi({ app }: { app: PreviewApp }): ReactElement {
   return (
     <div className="system-ui">
       {hasSimulatorPanel() && !phone.isForeground() && <Launcher phone={phone} />}
-      <SystemBars phone={phone} />
+      <SystemBars app={app} />
       {hasSimulatorPanel() && !isInsideWorkbench() && <PanelDrawer app={app} />}
     </div>
   );

@@ -47,13 +47,10 @@ body > div[style*='safe-area-inset'] {
   font-family: var(--panel-font);
 }
 
-/* White in difference mode contrasts with whatever the app draws under the bars. */
 .system-bars {
   position: fixed;
   inset: 0;
-  color: white;
-  mix-blend-mode: difference;
-  opacity: 0.85;
+  color: light-dark(#1e1e2e, #faf7fa);
   pointer-events: none;
 }
 
@@ -92,6 +89,10 @@ body > div[style*='safe-area-inset'] {
   gap: 8px;
   color: white;
   background: linear-gradient(160deg, #1e1e2e, #5b1a57);
+}
+
+.system-launcher + .system-bars {
+  color: white;
 }
 
 .system-launcher strong {

@@ -1,9 +1,8 @@
 import path from 'node:path';
-import type { Browser } from 'playwright-core';
 import { PROJECT_DIRECTORY } from '@/dev/browser/expoCli';
 import type { Preview } from '@/dev/browser/openPreview';
 import type { Screenshot } from './contactSheet';
-import { waitForRendering, withScene, type LoadedScene } from './scene';
+import { waitForRendering, withScene, type LoadedScene, type PreviewTarget } from './scene';
 import { VARIANTS, type VariantName } from './variants';
 
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
@@ -33,7 +32,7 @@ async function expandViewport(preview: Preview, variantName: VariantName): Promi
 }
 
 export function captureScene(
-  target: { browser: Browser; baseUrl: string },
+  target: PreviewTarget,
   scene: LoadedScene,
   variantName: VariantName,
 ): Promise<Capture> {

@@ -5,7 +5,7 @@ import { launchChromium } from '@/dev/browser/chromium';
 import { withPreviewUrl } from '@/dev/browser/staticPreview';
 import { captureScene, OUTPUT_DIRECTORY } from './captureScene';
 import { writeContactSheet, type Screenshot } from './contactSheet';
-import { loadScenes, type LoadedScene } from './scene';
+import { loadScenes, SCENE_CONCURRENCY, type LoadedScene, type PreviewTarget } from './scene';
 import { parseVariantNames, type VariantName } from './variants';
 
 const MAX_ERROR_LENGTH = 800;
@@ -26,27 +26,44 @@ function reportError(subject: string, error: unknown): void {
   process.exitCode = 1;
 }
 
-async function captureScenes(
-  target: { browser: Browser; baseUrl: string },
-  scenes: LoadedScene[],
+async function captureVariants(
+  target: PreviewTarget,
+  scene: LoadedScene,
   variantNames: VariantName[],
 ): Promise<Screenshot[]> {
   const screenshots: Screenshot[] = [];
-  for (const scene of scenes) {
-    const isFullHeight = flags.full || scene.isFullHeight;
-    for (const variantName of variantNames) {
-      try {
-        const capture = await captureScene(target, { ...scene, isFullHeight }, variantName);
-        screenshots.push(capture);
-        console.log(capture.filePath);
-        new Set(capture.pageErrors).forEach((error) => reportError('  Page error', error));
-      } catch (error) {
-        reportError(`${scene.id} (${variantName}) failed`, error);
-        break;
-      }
+  const isFullHeight = flags.full || scene.isFullHeight;
+  for (const variantName of variantNames) {
+    try {
+      const capture = await captureScene(target, { ...scene, isFullHeight }, variantName);
+      screenshots.push(capture);
+      console.log(capture.filePath);
+      new Set(capture.pageErrors).forEach((error) => reportError('  Page error', error));
+    } catch (error) {
+      reportError(`${scene.id} (${variantName}) failed`, error);
+      break;
     }
   }
   return screenshots;
+}
+
+async function captureScenes(
+  target: PreviewTarget,
+  scenes: LoadedScene[],
+  variantNames: VariantName[],
+): Promise<Screenshot[]> {
+  const screenshotsByScene: Screenshot[][] = [];
+  // The workers share one iterator, so each scene goes to exactly one of them.
+  const remainingScenes = scenes.entries();
+
+  async function runWorker(): Promise<void> {
+    for (const [index, scene] of remainingScenes) {
+      screenshotsByScene[index] = await captureVariants(target, scene, variantNames);
+    }
+  }
+
+  await Promise.all(Array.from({ length: SCENE_CONCURRENCY }, runWorker));
+  return screenshotsByScene.flat();
 }
 
 async function writeContactSheets(

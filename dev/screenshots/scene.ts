@@ -8,6 +8,12 @@ import type { Variant } from './variants';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const TRANSITION_MS = 500;
+export const SCENE_CONCURRENCY = 2;
+
+export interface PreviewTarget {
+  browser: Browser;
+  baseUrl: string;
+}
 
 /** One screen in one state. Each file in scenes/ exports `scenes: Scene[]`. */
 export interface Scene {
@@ -46,7 +52,7 @@ export async function waitForRendering({ page }: Preview): Promise<void> {
 
 /** Opens the scene, runs its steps, passes it to `inspect` and closes it. */
 export async function withScene<Result>(
-  { browser, baseUrl }: { browser: Browser; baseUrl: string },
+  { browser, baseUrl }: PreviewTarget,
   { route, options = {}, steps }: Scene,
   { viewport, colorScheme, fontScale }: Variant,
   inspect: (preview: Preview) => Promise<Result>,

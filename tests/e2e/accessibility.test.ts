@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 import axe from 'axe-core';
 import type { Browser, Page } from 'playwright-core';
 import { launchChromium } from '@/dev/browser/chromium';
-import { loadScenes, withScene } from '@/dev/screenshots/scene';
+import { loadScenes, SCENE_CONCURRENCY, withScene } from '@/dev/screenshots/scene';
 import { VARIANTS } from '@/dev/screenshots/variants';
 import { getPreviewUrl } from './journey';
 
@@ -29,15 +29,17 @@ before(async () => {
 
 after(() => browser.close());
 
-for (const scene of loadScenes(JSON.parse(process.env.SCENE_FILTERS ?? '[]'))) {
-  test(`${scene.id} has no serious accessibility finding and no page error`, async () => {
-    const target = { browser, baseUrl: getPreviewUrl() };
+describe('scenes', { concurrency: SCENE_CONCURRENCY }, () => {
+  for (const scene of loadScenes(JSON.parse(process.env.SCENE_FILTERS ?? '[]'))) {
+    test(`${scene.id} has no serious accessibility finding and no page error`, async () => {
+      const target = { browser, baseUrl: getPreviewUrl() };
 
-    const problems = await withScene(target, scene, VARIANTS.light, async ({ page, errors }) => [
-      ...(await listSeriousFindings(page)),
-      ...errors,
-    ]);
+      const problems = await withScene(target, scene, VARIANTS.light, async ({ page, errors }) => [
+        ...(await listSeriousFindings(page)),
+        ...errors,
+      ]);
 
-    if (problems.length > 0) assert.fail(problems.join('\n\n'));
-  });
-}
+      if (problems.length > 0) assert.fail(problems.join('\n\n'));
+    });
+  }
+});
