@@ -120,13 +120,14 @@ export function createRuntime(ports: Ports): Runtime {
     // These can fail, and then nothing that alerts depend on has been deleted yet.
     await ports.settingsFiles.deleteFiles();
     await ports.purchaseTokens.deleteToken();
-    await ports.notifier.dismissAllNotices();
     await records.clear();
     ports.device.clearData();
     alarm.reset();
     store.dispatch(allDataDeleted());
     events.callServices((service) => service.reset?.());
     ensureSalt();
+    // Last, because the services can post a notice until they are reset.
+    tasks.trackPromise(ports.notifier.dismissAllNotices());
   }
 
   const services: Services = {
