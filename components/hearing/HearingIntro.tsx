@@ -2,21 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Badge, Panel, Text } from '@/components/ui';
+import { Badge, Card, ListRow, Panel, Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { HearingProfile } from '@/lib/hearing/schema';
 import { AudiogramChart } from './AudiogramChart';
+import { buildWavePath } from './buildWavePath';
 
-const WAVE = { width: 300, height: 96, pointCount: 300, cycleCount: 15 };
+const WAVE = { width: 300, height: 96 };
 
 /** A sine wave that rises in pitch and fades, as the check's tones do. */
-const WAVE_PATH = Array.from({ length: WAVE.pointCount + 1 }, (_, index) => {
-  const progress = index / WAVE.pointCount;
-  const phase = 2 * Math.PI * WAVE.cycleCount * (0.2 * progress + 0.8 * progress ** 2);
-  const y = (WAVE.height / 2) * (1 - 0.92 * (1 - progress) * Math.sin(phase));
-  return `${index === 0 ? 'M' : 'L'}${(progress * WAVE.width).toFixed(1)} ${y.toFixed(1)}`;
-}).join('');
+const WAVE_PATH = buildWavePath({
+  ...WAVE,
+  getValue(position) {
+    const elapsedCycles = 3 * position + 12 * position ** 2;
+    return 0.92 * (1 - position) * Math.sin(2 * Math.PI * elapsedCycles);
+  },
+});
+
+const FACTS = [
+  { name: 'duration', icon: 'timer' },
+  { name: 'effect', icon: 'musical-note' },
+  { name: 'privacy', icon: 'lock-closed' },
+] as const;
 
 interface HearingIntroProps {
   source: HearingProfile['source'];
@@ -52,12 +60,20 @@ export function HearingIntro({ source, isLocked }: HearingIntroProps): ReactNode
           <Text>{t(`hearing.intro.${source}.message`)}</Text>
         </View>
       </Panel>
-      {source === 'audiogram' && <AudiogramChart thresholds={[]} />}
+      {source === 'audiogram' ? (
+        <AudiogramChart thresholds={[]} />
+      ) : (
+        <Card>
+          {FACTS.map(({ name, icon }) => (
+            <ListRow key={name} icon={icon} tone="sound" title={t(`hearing.intro.facts.${name}`)} />
+          ))}
+        </Card>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  wave: { height: WAVE.height, marginVertical: SPACING.lg },
+  wave: { height: WAVE.height, marginVertical: SPACING.xs },
   texts: { alignItems: 'flex-start', gap: 6 },
 });

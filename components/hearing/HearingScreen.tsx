@@ -95,6 +95,7 @@ export function HearingScreen(): ReactNode {
       {result ? (
         <>
           <HearingResult profile={result} />
+          <MedicalNotice />
           <Card>
             <ListRow
               icon={source === 'audiogram' ? 'create' : 'refresh'}
@@ -111,9 +112,9 @@ export function HearingScreen(): ReactNode {
         <>
           <HearingIntro source={source} isLocked={isLocked} />
           {profile?.bestBand && <Notice message={t(`hearing.intro.inUse.${profile.source}`)} />}
+          <MedicalNotice />
         </>
       )}
-      <MedicalNotice />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { useRuntime } from '@/hooks/useRuntime';
 import {
   getPresentation,
@@ -55,6 +56,8 @@ export function useListeningCheck(onFinish: (calibration: Calibration) => void):
     () => ports.lifecycle.addChangeListener((isForeground) => !isForeground && setPhase('paused')),
     [ports],
   );
+
+  useFocusEffect(useCallback(() => () => setPhase('paused'), []));
 
   // An alert's sound or vibration would mask the tone.
   useEffect(

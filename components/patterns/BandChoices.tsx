@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BandIcon } from '@/components/hearing/BandIcon';
 import { PreviewButton } from '@/components/hearing/PreviewButton';
 import { useAudioPreview } from '@/components/hearing/useAudioPreview';
 import { Card, ChoiceRow, ListRow, Section } from '@/components/ui';
@@ -43,15 +44,22 @@ export function BandChoices({ tone, onChange }: BandChoicesProps): ReactNode {
     const isSelected = choice.followsBestBand
       ? tone.followsBestBand
       : !tone.followsBestBand && tone.band === choice.band;
-    const renderWav = (): Uint8Array => renderBandPreview(resolveBand(choice, profile), tone);
+    const band = resolveBand(choice, profile);
     return (
       <ChoiceRow
         key={title}
+        leading={<BandIcon band={band} />}
         title={title}
         subtitle={subtitle}
         isSelected={isSelected}
         onPress={() => onChange(choice)}
-        actions={<PreviewButton preview={preview} name={title} renderWav={renderWav} />}
+        actions={
+          <PreviewButton
+            preview={preview}
+            name={title}
+            renderWav={() => renderBandPreview(band, tone)}
+          />
+        }
       />
     );
   }

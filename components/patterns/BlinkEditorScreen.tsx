@@ -2,15 +2,14 @@ import type { TFunction } from 'i18next';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { Card, Footnote, Notice, SliderRow } from '@/components/ui';
+import { Card, Notice, SliderRow } from '@/components/ui';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { buildFlashPattern, getBlinkDuration } from '@/lib/patterns/channelBuilders';
 import { exceedsSafeFlashRate, getFlashesPerSecond } from '@/lib/patterns/flashRate';
 import { getBlinkTiming } from '@/lib/patterns/lookup';
-import { listPulses } from '@/lib/patterns/pulses';
 import { BLINK_LIMITS, type BlinkTiming } from '@/lib/patterns/schema';
 import { settingsActions } from '@/store/settings';
-import { describeDuration, describePulseCount } from './describePattern';
+import { describeDuration } from './describePattern';
 import { MissingScreen } from './MissingScreen';
 import { PatternEditor } from './PatternEditor';
 import { useInvalidFields } from './useInvalidFields';
@@ -25,10 +24,13 @@ function summarizeTiming(t: TFunction, timing: BlinkTiming): string {
   const lasts = t('patterns.blink.lasts', {
     duration: describeDuration(t, getBlinkDuration(timing)),
   });
-  if (timing.repeat === 1) return lasts;
   // Rounded up, so that a rate just over the safe limit does not read as the limit itself.
   const count = Math.ceil(getFlashesPerSecond(timing) * 10) / 10;
-  return t('patterns.blink.rate', { lasts, count });
+  const summary = timing.repeat === 1 ? lasts : t('patterns.blink.rate', { lasts, count });
+  const lastFlashEndMs = timing.repeat * (timing.onMs + timing.offMs) - timing.offMs;
+  return timing.maxDurationMs < lastFlashEndMs
+    ? t('patterns.blink.cutShort', { summary })
+    : summary;
 }
 
 function BlinkEditor({ source }: { source: PatternSource }): ReactNode {
@@ -38,7 +40,6 @@ function BlinkEditor({ source }: { source: PatternSource }): ReactNode {
   const [timing, setTiming] = useState(initialTiming);
   const { isValid, trackField } = useInvalidFields();
   const isFastRateConfirmed = useRef(false);
-  const pattern = buildFlashPattern(timing);
   const isFast = exceedsSafeFlashRate(timing);
 
   function changeTiming(changes: Partial<BlinkTiming>): void {
@@ -59,7 +60,7 @@ function BlinkEditor({ source }: { source: PatternSource }): ReactNode {
   return (
     <PatternEditor
       source={source}
-      pattern={pattern}
+      pattern={buildFlashPattern(timing)}
       summary={summarizeTiming(t, timing)}
       hasChanges={!shallowEqual(timing, initialTiming)}
       areFieldsValid={isValid}
@@ -102,14 +103,6 @@ function BlinkEditor({ source }: { source: PatternSource }): ReactNode {
           tone="warning"
           title={t('patterns.blink.fastTitle')}
           message={t('patterns.blink.fastMessage')}
-        />
-      )}
-      {listPulses(pattern).length < timing.repeat && (
-        <Footnote
-          message={t('patterns.blink.cutShort', {
-            pulses: describePulseCount(t, pattern),
-            repeat: timing.repeat,
-          })}
         />
       )}
     </PatternEditor>

@@ -27,7 +27,7 @@ import { getPatternName } from './patternCatalog';
 import { PatternTimeline } from './PatternTimeline';
 import { TestButton } from './TestButton';
 import type { PatternSource } from './usePatternSource';
-import { useTestSupervision } from './usePatternTest';
+import { useStopTestOnLeave } from './usePatternTest';
 
 const TEST_ID = 'patternEditor';
 
@@ -66,7 +66,7 @@ export function PatternEditor({
   const { allowLeaving } = useUnsavedChangesGuard(
     hasChanges || !areFieldsValid || name !== initialName,
   );
-  useTestSupervision();
+  useStopTestOnLeave();
 
   const appLabels = useMemo(() => listAppsUsingPattern(source.settings, source), [source]);
   const apps = describeApps(t, appLabels);

@@ -10,17 +10,16 @@ import {
   PATTERN_KINDS,
   type PatternKind,
 } from '@/lib/patterns/usage';
-import { describeApps } from './describePattern';
 import { HardwareNotice } from './HardwareNotice';
 import { PatternList } from './PatternList';
-import { useTestSupervision } from './usePatternTest';
+import { useStopTestOnLeave } from './usePatternTest';
 
 export function PatternLibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const { playback } = useRuntime().services;
   const settings = useAppSelector((state) => state.settings);
   const [kind, setKind] = useState<PatternKind>('blink');
-  useTestSupervision();
+  useStopTestOnLeave();
 
   function showKind(nextKind: PatternKind): void {
     playback.stopTest();
@@ -30,7 +29,7 @@ export function PatternLibraryScreen(): ReactNode {
   function appendUsage(subtitle: string, id: string): string {
     const labels = listAppsUsingPattern(settings, { kind, id });
     if (labels.length === 0) return subtitle;
-    return `${subtitle}\n${t('patterns.library.usedBy', { apps: describeApps(t, labels) })}`;
+    return `${subtitle}\n${t('patterns.library.usedBy', { app: labels[0], count: labels.length })}`;
   }
 
   return (

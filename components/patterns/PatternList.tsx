@@ -5,7 +5,7 @@ import { CardSlice, Panel, ScreenList, SectionLabel, Text } from '@/components/u
 import { SPACING } from '@/constants/layout';
 import { useAppSelector } from '@/hooks/useStore';
 import type { PatternKind } from '@/lib/patterns/usage';
-import { describePattern } from './describePattern';
+import { describePatternBriefly } from './describePattern';
 import { listCatalogEntries, type CatalogEntry } from './patternCatalog';
 import { PatternThumbnail } from './PatternThumbnail';
 import { TestButton } from './TestButton';
@@ -49,7 +49,7 @@ export function PatternList({
         <CardSlice isFirst={isFirst} isLast={isLast}>
           {renderRow(entry, {
             title: name,
-            subtitle: describePattern(t, pattern),
+            subtitle: describePatternBriefly(t, pattern),
             leading: <PatternThumbnail pattern={pattern} testId={id} />,
             actions: <TestButton appearance="icon" name={name} pattern={pattern} testId={id} />,
           })}
@@ -77,13 +77,11 @@ export function PatternList({
           )}
         </View>
       }
-      ListHeaderComponentStyle={styles.headerGap}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  headerGap: { marginBottom: SPACING.sm },
   sectionGap: { height: SPACING.sm },
 });

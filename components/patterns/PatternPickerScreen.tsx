@@ -10,7 +10,7 @@ import { HardwareNotice } from './HardwareNotice';
 import { MissingScreen } from './MissingScreen';
 import { getPatternName } from './patternCatalog';
 import { PatternList } from './PatternList';
-import { useTestSupervision } from './usePatternTest';
+import { useStopTestOnLeave } from './usePatternTest';
 import { useRouteRoutingRule } from './useRouteRoutingRule';
 
 function PatternPickerScreen({ kind }: { kind: PatternKind }): ReactNode {
@@ -18,7 +18,7 @@ function PatternPickerScreen({ kind }: { kind: PatternKind }): ReactNode {
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings);
   const labeledRule = useRouteRoutingRule();
-  useTestSupervision();
+  useStopTestOnLeave();
   if (!labeledRule) return <MissingScreen subject="routingRule" />;
 
   const { routingRule, appLabel } = labeledRule;

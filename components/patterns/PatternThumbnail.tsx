@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZES, SPACING } from '@/constants/layout';
+import { RADIUS, SIZES } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ChannelPattern } from '@/lib/patterns/channelPattern';
 import { PulseTrack } from './PulseTrack';
@@ -29,9 +29,9 @@ const styles = StyleSheet.create({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: 76,
+    width: 64,
     height: SIZES.iconTile,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.md,
   },
 });

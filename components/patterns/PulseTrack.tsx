@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { RADIUS } from '@/constants/layout';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
 import type { ChannelPattern } from '@/lib/patterns/channelPattern';
@@ -65,7 +63,6 @@ export function PulseTrack({
   selectedIndex,
 }: PulseTrackProps): ReactNode {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
   const { foreground } = colors.tones[pattern.channel];
   return (
     <View style={styles.track}>
@@ -95,7 +92,7 @@ export function PulseTrack({
           );
         })}
       </Svg>
-      {test && !isMotionReduced && <Playhead test={test} axisMs={axisMs} />}
+      {test && <Playhead test={test} axisMs={axisMs} />}
     </View>
   );
 }
@@ -108,6 +105,5 @@ const styles = StyleSheet.create({
     bottom: -5,
     width: 2,
     marginLeft: -1,
-    borderRadius: RADIUS.full,
   },
 });

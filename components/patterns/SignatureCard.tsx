@@ -5,6 +5,7 @@ import { Button, Footnote, Panel, PillButton, Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ChannelPattern } from '@/lib/patterns/channelPattern';
+import type { CancelTimer } from '@/ports/clock';
 import { PatternTimeline } from './PatternTimeline';
 import { usePlayingTest } from './usePatternTest';
 
@@ -16,10 +17,16 @@ function TestStatus({ startsAt }: { startsAt: number }): ReactNode {
   const [remainingMs, setRemainingMs] = useState(() => startsAt - clock.getMonotonicTime());
 
   useEffect(() => {
-    if (remainingMs <= 0) return undefined;
-    const updateRemaining = (): void => setRemainingMs(startsAt - clock.getMonotonicTime());
-    return clock.startTimer(updateRemaining, remainingMs % 1000 || 1000);
-  }, [clock, remainingMs, startsAt]);
+    let cancelTimer: CancelTimer | undefined;
+    function updateCountdown(): void {
+      const currentRemainingMs = startsAt - clock.getMonotonicTime();
+      setRemainingMs(currentRemainingMs);
+      if (currentRemainingMs <= 0) return;
+      cancelTimer = clock.startTimer(updateCountdown, currentRemainingMs % 1000 || 1000);
+    }
+    updateCountdown();
+    return () => cancelTimer?.();
+  }, [clock, startsAt]);
 
   return (
     <Text variant="secondary" role="timer" style={styles.status}>
@@ -57,7 +64,7 @@ export function SignatureCard({ testId, patterns }: SignatureCardProps): ReactNo
       />
       <View style={styles.secondLine}>
         {test ? (
-          <TestStatus key={test.startsAt} startsAt={test.startsAt} />
+          <TestStatus startsAt={test.startsAt} />
         ) : (
           <PillButton
             variant="text"

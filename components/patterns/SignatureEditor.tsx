@@ -16,7 +16,7 @@ import { ChannelRow } from './ChannelRow';
 import { describeApps } from './describePattern';
 import { getBlinkName } from './describeSignature';
 import { SignatureCard } from './SignatureCard';
-import { useTestSupervision } from './usePatternTest';
+import { useStopTestOnLeave } from './usePatternTest';
 
 function SameSignatureNotice({ routingRule }: { routingRule: RoutingRule }): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ export function SignatureEditor({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings);
-  useTestSupervision();
+  useStopTestOnLeave();
   const { id, flashOn, vibrateOn, soundOn, followsBlinkRhythm } = routingRule;
   const canFollowBlink = followsBlinkRhythm || (flashOn && (vibrateOn || soundOn));
 

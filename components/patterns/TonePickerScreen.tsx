@@ -7,6 +7,7 @@ import {
   goBack,
   Panel,
   Screen,
+  Section,
   showToast,
   SliderRow,
 } from '@/components/ui';
@@ -23,7 +24,7 @@ import { MissingScreen } from './MissingScreen';
 import { PatternTimeline } from './PatternTimeline';
 import { TestButton } from './TestButton';
 import { useInvalidFields } from './useInvalidFields';
-import { useTestSupervision } from './usePatternTest';
+import { useStopTestOnLeave } from './usePatternTest';
 import { useRouteRoutingRule, type LabeledRoutingRule } from './useRouteRoutingRule';
 
 const TEST_ID = 'tonePicker';
@@ -41,7 +42,7 @@ function TonePicker({ routingRule, appLabel }: LabeledRoutingRule): ReactNode {
   const { allowLeaving } = useUnsavedChangesGuard(
     !isValid || tone.id !== createTone(storedTone).id,
   );
-  useTestSupervision();
+  useStopTestOnLeave();
 
   function editTone(changes: Partial<ToneOptions>): void {
     setEdits((previous) => ({ ...previous, ...changes }));
@@ -72,28 +73,30 @@ function TonePicker({ routingRule, appLabel }: LabeledRoutingRule): ReactNode {
     >
       <AlarmVolumeNotice />
       <ChannelNotices channel="sound" routingRule={routingRule} appLabel={appLabel} />
-      <Panel>
-        <PatternTimeline patterns={[pattern]} testId={TEST_ID} />
-      </Panel>
-      <Card>
-        <SliderRow
-          label={t('patterns.tone.beepMs')}
-          unit={t('patterns.units.ms')}
-          value={tone.beepMs}
-          range={TONE_LIMITS.beepMs}
-          step={50}
-          onChange={(beepMs) => editTone({ beepMs })}
-          onValidityChange={trackField('beepMs')}
-        />
-        <SliderRow
-          label={t('patterns.tone.beepCount')}
-          value={tone.beeps}
-          range={TONE_LIMITS.beeps}
-          onChange={(beeps) => editTone({ beeps })}
-          onValidityChange={trackField('beeps')}
-        />
-      </Card>
       <BandChoices tone={tone} onChange={editTone} />
+      <Section title={t('patterns.tone.beeps')}>
+        <Panel>
+          <PatternTimeline patterns={[pattern]} testId={TEST_ID} />
+        </Panel>
+        <Card>
+          <SliderRow
+            label={t('patterns.tone.beepMs')}
+            unit={t('patterns.units.ms')}
+            value={tone.beepMs}
+            range={TONE_LIMITS.beepMs}
+            step={50}
+            onChange={(beepMs) => editTone({ beepMs })}
+            onValidityChange={trackField('beepMs')}
+          />
+          <SliderRow
+            label={t('patterns.tone.beepCount')}
+            value={tone.beeps}
+            range={TONE_LIMITS.beeps}
+            onChange={(beeps) => editTone({ beeps })}
+            onValidityChange={trackField('beeps')}
+          />
+        </Card>
+      </Section>
     </Screen>
   );
 }

@@ -5,12 +5,17 @@ import { listPulses } from '@/lib/patterns/pulses';
 
 const MAX_LISTED_APP_COUNT = 4;
 
+/** To one decimal, and never zero. */
+function roundToSeconds(durationMs: number): number {
+  return Math.max(1, Math.round(durationMs / 100)) / 10;
+}
+
 export function describeDuration(t: TFunction, durationMs: number): string {
-  return t('patterns.seconds', { count: Math.max(1, Math.round(durationMs / 100)) / 10 });
+  return t('patterns.seconds', { count: roundToSeconds(durationMs) });
 }
 
 /** "3 flashes" */
-export function describePulseCount(t: TFunction, pattern: ChannelPattern): string {
+function describePulseCount(t: TFunction, pattern: ChannelPattern): string {
   return t(`patterns.pulses.${pattern.channel}`, { count: listPulses(pattern).length });
 }
 
@@ -19,6 +24,14 @@ export function describePattern(t: TFunction, pattern: ChannelPattern): string {
   return t('patterns.pulses.summary', {
     pulses: describePulseCount(t, pattern),
     duration: describeDuration(t, pattern.durationMs),
+  });
+}
+
+/** "3 flashes, 1.5 s" */
+export function describePatternBriefly(t: TFunction, pattern: ChannelPattern): string {
+  return t('patterns.pulses.brief', {
+    pulses: describePulseCount(t, pattern),
+    seconds: roundToSeconds(pattern.durationMs),
   });
 }
 

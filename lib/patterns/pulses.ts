@@ -25,7 +25,7 @@ export function getLongestDuration(patterns: ChannelPattern[]): number {
   return Math.max(0, ...patterns.map(({ durationMs }) => durationMs));
 }
 
-const TICK_INTERVALS_MS = [100, 200, 250, 500, 1000, 2000, 2500, 5000, 10000, 15000, 20000];
+const TICK_INTERVALS_MS = [100, 200, 250, 500, 1000, 1500, 2000, 2500, 5000, 10000, 15000, 20000];
 const LARGEST_TICK_INTERVAL_MS = 30000;
 const MAX_INTERVAL_COUNT = 4;
 

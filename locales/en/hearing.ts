@@ -15,8 +15,7 @@ export const hearing = {
   intro: {
     calibration: {
       title: 'Find the pitch you hear best',
-      message:
-        'Beckon plays six pitches, quieter and quieter, and you say which ones you hear. It takes under two minutes.',
+      message: 'Beckon plays six pitches, quieter and quieter, and you say which ones you hear.',
       action: 'Start the check',
     },
     audiogram: {
@@ -24,6 +23,11 @@ export const hearing = {
       message:
         'Copy the numbers from your hearing test, and Beckon matches its sounds to your better ear.',
       action: 'Enter my audiogram',
+    },
+    facts: {
+      duration: 'Takes under two minutes',
+      effect: 'Tunes every alert sound to you',
+      privacy: 'Results stay on this phone',
     },
     inUse: {
       calibration: 'Your best band now comes from your listening check.',
@@ -127,7 +131,7 @@ export const hearing = {
     replacesCalibration: 'Saving replaces the result of your listening check.',
     saved: 'Audiogram saved',
     lockedTitle: 'Audiogram entry is part of Premium',
-    lockedMessage: 'The listening check is free, and also finds your best band.',
+    lockedMessage: 'The free listening check also finds your best band.',
     lockedAction: 'See Premium',
   },
 } as const;
