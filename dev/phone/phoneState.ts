@@ -5,10 +5,10 @@ import type { ShowingNotification } from './notification';
 import { DEFAULT_PHONE_CONFIG, type PhoneConfig } from './phoneConfig';
 
 export const DEFAULT_START_TIME = Date.parse('2027-03-01T12:00:00+01:00');
-export const DEFAULT_TIME_ZONE = 'Europe/Berlin';
+const DEFAULT_TIME_ZONE = 'Europe/Berlin';
 const INITIAL_UPTIME_MS = 3600000;
 
-export const ALL_PERMISSIONS: PermissionStates = {
+const ALL_PERMISSIONS: PermissionStates = {
   notificationAccess: true,
   postNotifications: true,
   exactAlarms: true,
