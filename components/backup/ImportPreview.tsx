@@ -150,6 +150,7 @@ export function ImportPreview({
       }
     >
       <ScreenList
+        tabIndex={0}
         data={appRules}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
