@@ -32,6 +32,7 @@ function QuietDayRow({ day, span, bar, onPress }: QuietDayRowProps): ReactNode {
   const dispatch = useAppDispatch();
   const { isLargeText } = useTheme();
   const dayName = formatWeekday(day.weekday, 'long');
+  const shownName = isLargeText ? dayName : formatWeekday(day.weekday, 'short');
 
   function setEnabled(enabled: boolean): void {
     dispatch(settingsActions.quietHoursChanged({ weekdays: [day.weekday], changes: { enabled } }));
@@ -40,13 +41,13 @@ function QuietDayRow({ day, span, bar, onPress }: QuietDayRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <Touchable
-        accessibilityLabel={t('schedule.quietHours.dayLabel', { day: dayName, span })}
+        accessibilityLabel={t('schedule.quietHours.dayLabel', { day: shownName, span })}
         accessibilityHint={t('schedule.quietHours.dayHint')}
         onPress={onPress}
         style={[styles.day, !isLargeText && styles.inlineDay]}
       >
         <Text variant="bodyStrong" style={!isLargeText && styles.dayName}>
-          {isLargeText ? dayName : formatWeekday(day.weekday, 'short')}
+          {shownName}
         </Text>
         <View style={[styles.details, !isLargeText && styles.inlineDetails]}>
           {bar}

@@ -12,12 +12,12 @@ testJourney(
   'an alert held in new quiet hours survives a restart and is reviewed from the summary',
   { route: '/schedule', options },
   async ({ page, evaluate, advanceTime, postNotification, reload }) => {
-    await page.getByRole('button', { name: /^Monday/ }).click();
+    await page.getByRole('button', { name: /^Mon/ }).click();
     await evaluate((app) => ['11:00', '13:00'].forEach(app.phone.queuePickedTime));
     await page.getByRole('button', { name: /^From/ }).click();
     await page.getByRole('button', { name: /^Until/ }).click();
     await page.getByRole('button', { name: 'Done' }).click();
-    await page.getByRole('button', { name: 'Monday, 11:00 – 13:00' }).waitFor();
+    await page.getByRole('button', { name: 'Mon, 11:00 – 13:00' }).waitFor();
 
     await postNotification(buildMessage(packageName, 'Lunch?'));
     assert.deepEqual(await evaluate((app) => app.phone.getPlayingChannels()), []);

@@ -47,7 +47,7 @@ export const scenes: Scene[] = [
     route: '/schedule',
     options: TYPICAL_SAMPLE,
     async steps({ page }) {
-      await page.getByRole('button', { name: /^Monday/ }).click();
+      await page.getByRole('button', { name: /^Mon/ }).click();
       await page.getByRole('checkbox', { name: 'Tuesday' }).click();
     },
   },
@@ -111,6 +111,7 @@ export const scenes: Scene[] = [
     options: buildLargeSample(),
     steps: createPressSteps('Switch context'),
   },
+  { name: 'now-long', route: '/', options: LONG_NAMES_SAMPLE },
   { name: 'missed', route: '/missed', options: TYPICAL_SAMPLE },
   { name: 'missed-empty', route: '/missed' },
   {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { resolveSchedule } from '@/lib/schedule/resolveSchedule';
 import { QUIET_HOURS_MODES, type TimeTrigger } from '@/lib/schedule/schema';
 import type { ScheduleInput } from '@/lib/schedule/timeline';

@@ -15,8 +15,8 @@ function renderQuietHours(options: RenderAppOptions = {}) {
 test('an overnight span is described on its own day and on the next', async () => {
   await renderQuietHours();
 
-  expect(screen.getByRole('button', { name: 'Monday, 23:00 – 06:30 next day' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Tuesday, Off after 06:30' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Mon, 23:00 – 06:30 next day' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Tue, Off after 06:30' })).toBeOnTheScreen();
 });
 
 test("the rows start on the device's first weekday", async () => {
@@ -29,7 +29,7 @@ test("the rows start on the device's first weekday", async () => {
 test('a 12-hour device gets 12-hour times and a 12-hour picker', async () => {
   const app = await renderQuietHours({ config: { uses24HourClock: false } });
 
-  await pressControl(app, /^Monday/);
+  await pressControl(app, /^Mon/);
   await pressControl(app, 'From, 11:00 pm');
 
   expect(app.phone.timePickerRequests).toEqual([{ initialTime: '23:00', uses24HourClock: false }]);
@@ -40,24 +40,24 @@ test("a day's switch turns its span on", async () => {
 
   await pressControl(app, 'Quiet hours on Friday', 'switch');
 
-  expect(screen.getByRole('button', { name: 'Friday, 22:00 – 07:00 next day' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Fri, 22:00 – 07:00 next day' })).toBeOnTheScreen();
 });
 
 test('picking a time turns the day on', async () => {
   const app = await renderQuietHours();
-  await pressControl(app, /^Friday/);
+  await pressControl(app, /^Fri/);
 
   app.phone.queuePickedTime('07:00');
   await pressControl(app, /^From/);
   await pressControl(app, 'Done');
 
-  expect(screen.getByRole('button', { name: 'Friday, 24 hours from 07:00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Fri, 24 hours from 07:00' })).toBeOnTheScreen();
 });
 
 test('cancelling the picker changes nothing', async () => {
   const app = await renderQuietHours();
   const { quietHours } = app.getState().settings;
-  await pressControl(app, /^Friday/);
+  await pressControl(app, /^Fri/);
 
   await pressControl(app, /^From/);
 
@@ -66,7 +66,7 @@ test('cancelling the picker changes nothing', async () => {
 
 test('a picker that fails to open is reported', async () => {
   const app = await renderQuietHours({ config: { failingCalls: ['timePicker.pickTime'] } });
-  await pressControl(app, /^Friday/);
+  await pressControl(app, /^Fri/);
 
   await pressControl(app, /^From/);
 
@@ -75,7 +75,7 @@ test('a picker that fails to open is reported', async () => {
 
 test('a span is copied to the chosen days only', async () => {
   const app = await renderQuietHours();
-  await pressControl(app, /^Monday/);
+  await pressControl(app, /^Mon/);
 
   await pressControl(app, 'Wednesday', 'checkbox');
   await pressControl(app, 'Sunday', 'checkbox');
