@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { DAY_MS, MINUTE_MS } from '@/lib/schedule/interval';
 import { urgencySchema } from '@/lib/urgency/urgency';
 import type { PostText } from './postText';
 
-export const MAX_RINGING_MS = 2 * 60_000;
+export const MAX_RINGING_MS = 2 * MINUTE_MS;
 /** Apps cancel and repost chats, so a removed key's message ids are kept this long. */
-export const MESSAGE_RETENTION_MS = 24 * 60 * 60_000;
+export const MESSAGE_RETENTION_MS = DAY_MS;
 /** Twice the 25 messages that Android keeps in one notification. */
 export const MAX_MESSAGE_ID_COUNT = 50;
 

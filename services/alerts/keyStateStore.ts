@@ -7,8 +7,11 @@ import {
 import type { ServiceDependencies } from '@/services/service';
 
 const KEY_PREFIX = 'notification/';
-/** Android shows at most 50 notifications per app; the rest is room for removed chats. */
-export const MAX_KEYS_PER_APP = 100;
+/**
+ * An evicted key that is still showing would alert again in a replay, so this is far above the 50
+ * notifications that Android shows per package and profile.
+ */
+export const MAX_KEYS_PER_APP = 1000;
 
 export interface KeyAddress {
   appRuleId: string;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { hasChannelOn, isCriticalAlert } from '@/lib/routing/decideAction';
 import type { AppRule, ReminderSettings } from '@/lib/routing/schema';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 import { idSchema } from '@/lib/settings/fieldSchemas';
 import { isLessUrgent, urgencySchema } from '@/lib/urgency/urgency';
 import type { Playback } from '@/services/playback/playback';
@@ -12,7 +13,6 @@ import type { KeyAddress } from './keyStateStore';
 import type { AlertSchedule } from './router';
 
 const KEY_PREFIX = 'reminder/';
-const MINUTE_MS = 60_000;
 /** A post this soon after the app removed another is its repost, or the missed call. */
 const INHERITANCE_WINDOW_MS = 3000;
 

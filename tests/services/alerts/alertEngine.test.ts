@@ -317,6 +317,16 @@ describe('a call across a restart', () => {
   });
 });
 
+test('a restart after a flood repeats none of it', async () => {
+  const app = await startWithApps([{ packageName: MAIL }]);
+  for (let index = 0; index < 300; index++) app.phone.postNotification({ packageName: MAIL });
+  await app.advanceTime(10000);
+
+  await app.restartProcess();
+
+  expect(await listEvents(app)).toHaveLength(300);
+});
+
 test('setting the clock back does not extend the cooldown', async () => {
   const app = await startWithApps([{ packageName: MAIL }]);
   await app.postNotification({ packageName: MAIL, text: 'One' });
