@@ -5,6 +5,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import type { Runtime } from '@/services/createRuntime';
 import { ThemeProvider } from './ui/ThemeProvider';
+import { TimeFormatProvider } from './ui/TimeFormatProvider';
 
 interface AppProvidersProps {
   runtime: Runtime;
@@ -16,7 +17,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
         <I18nextProvider i18n={runtime.i18n}>
-          <ThemeProvider>{children}</ThemeProvider>
+          <TimeFormatProvider>
+            <ThemeProvider>{children}</ThemeProvider>
+          </TimeFormatProvider>
         </I18nextProvider>
       </StoreProvider>
     </RuntimeContext>

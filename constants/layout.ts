@@ -15,6 +15,6 @@ export const SIZES = {
 /** Extends a pill to the height of a touch target. */
 export const PILL_HIT_SLOP = (SIZES.touchTarget - SIZES.pill) / 2;
 
-export const DISABLED_OPACITY = 0.5;
+export const DISABLED_OPACITY = 0.65;
 
 export const MOTION_MS = { fast: 140, normal: 220 } as const;

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card, ListRow } from '@/components/ui';
-import { SPACING } from '@/constants/layout';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAllowance } from '@/store/allowance';
@@ -13,10 +11,10 @@ export function AllowanceCard(): ReactNode {
   const { isLocked, openPremium } = usePremiumGate('appRule');
   const limit = useAppSelector((state) => selectAllowance(state).appRuleLimit);
   const used = useAppSelector((state) => state.settings.appRules.length);
-  if (limit === null || used === 0) return null;
+  if (limit === null) return null;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <ListRow
         icon={isLocked ? 'lock-closed' : 'sparkles'}
         title={
@@ -30,7 +28,3 @@ export function AllowanceCard(): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginTop: SPACING.md },
-});

@@ -32,6 +32,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const appRules = useAppSelector(selectSortedAppRules);
   const openAppPicker = useOpenAppPicker();
+  // With no rules, adding the first one leads the screen, so that a small phone shows it.
+  const hasRules = appRules.length > 0;
   const now = useNow();
   const { zone } = useTimeFormat();
 
@@ -51,7 +53,7 @@ export function HomeScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <StorageWarning />
-            <NowCard />
+            {hasRules && <NowCard />}
             <SectionLabel
               title={t('home.yourApps')}
               action={
@@ -61,12 +63,14 @@ export function HomeScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={<NoApps onAddApp={openAppPicker} />}
-        ListFooterComponent={<AllowanceCard />}
+        ListFooterComponent={hasRules ? <AllowanceCard /> : <NowCard />}
+        ListFooterComponentStyle={styles.footer}
       />
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { marginTop: SPACING.md },
   header: { gap: SPACING.md },
 });

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
-export function Logo({ size }: { size: number }): ReactNode {
+function Logo({ size }: { size: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="-30 -30 160 160" aria-hidden>

@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'primary', icon, isFilled = false }: Badge
   const contentColor = isFilled ? colors.onPrimary : foreground;
   return (
     <View style={[styles.badge, { backgroundColor: isFilled ? foreground : background }]}>
-      {icon && <Icon name={icon} size={12} color={contentColor} />}
+      {icon && <Icon isInline name={icon} size={12} color={contentColor} />}
       <Text variant="captionStrong" color={contentColor} style={styles.label}>
         {label}
       </Text>

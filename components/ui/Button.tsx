@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Colors } from '@/constants/colors';
-import { PILL_HIT_SLOP, RADIUS, SIZES, SPACING } from '@/constants/layout';
+import { DISABLED_OPACITY, PILL_HIT_SLOP, RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -70,11 +70,12 @@ function BaseButton({
         styles.base,
         isPill ? styles.pill : styles.button,
         { backgroundColor: fill, borderColor: outline, borderWidth: outline ? 1 : 0 },
+        isDisabled && styles.disabled,
         style,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden size={isPill ? 14 : 18} color={content} />}
-      {!isBusy && icon && <Icon name={icon} size={isPill ? 15 : 18} color={content} />}
+      {!isBusy && icon && <Icon isInline name={icon} size={isPill ? 15 : 18} color={content} />}
       <Text variant={isPill ? 'label' : 'bodyStrong'} color={content} style={styles.label}>
         {label}
       </Text>
@@ -107,5 +108,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.xl,
   },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1, textAlign: 'center' },
 });

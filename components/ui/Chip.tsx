@@ -39,11 +39,11 @@ export function Chip({
       hitSlop={{ top: PILL_HIT_SLOP, bottom: PILL_HIT_SLOP }}
       style={[styles.chip, surface]}
     >
-      {icon && <Icon name={icon} size={14} color={contentColor} />}
+      {icon && <Icon isInline name={icon} size={14} color={contentColor} />}
       <Text variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={15} color={contentColor} />}
+      {trailingIcon && <Icon isInline name={trailingIcon} size={15} color={contentColor} />}
     </Touchable>
   );
 }

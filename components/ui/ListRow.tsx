@@ -32,7 +32,9 @@ function BaseRow({
   ...contentProps
 }: BaseRowProps): ReactNode {
   const { isLargeText } = useTheme();
-  const rowStyle = [styles.row, actions && !isLargeText ? styles.rowBesideActions : null];
+  const rowStyle = actions
+    ? [styles.row, styles.rowBesideActions, isLargeText && styles.wideRow]
+    : styles.row;
   const content = (
     <>
       <RowContent {...contentProps} />
@@ -59,9 +61,9 @@ function BaseRow({
 
   if (!actions) return row;
   return (
-    <View style={!isLargeText && styles.rowWithActions}>
+    <View style={[styles.rowWithActions, isLargeText && styles.wrapping]}>
       {row}
-      <View style={[styles.actions, isLargeText && styles.stackedActions]}>{actions}</View>
+      <View style={[styles.actions, isLargeText && styles.wrappingActions]}>{actions}</View>
     </View>
   );
 }
@@ -129,7 +131,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZES.rowPadding,
     paddingVertical: SPACING.md,
   },
-  rowBesideActions: { flex: 1, paddingRight: SPACING.sm },
+  rowBesideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingRight: SPACING.sm },
+  // One icon button or switch still fits beside the row; anything wider moves below it.
+  wideRow: { flexBasis: '80%' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   rowWithActions: { flexDirection: 'row' },
   actions: {
     flexDirection: 'row',
@@ -137,11 +142,12 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingRight: SIZES.rowPadding,
   },
-  stackedActions: {
+  wrappingActions: {
+    maxWidth: '100%',
+    alignContent: 'center',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    paddingLeft: SIZES.rowPadding,
-    paddingBottom: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   disabled: { opacity: DISABLED_OPACITY },
 });

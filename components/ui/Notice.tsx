@@ -33,7 +33,7 @@ export function Notice({ message, title, tone = 'primary', icon, action }: Notic
   const { foreground, background } = colors.tones[tone];
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: background }]}>
-      <Icon name={icon ?? getToneIcon(tone)} color={foreground} />
+      <Icon isInline name={icon ?? getToneIcon(tone)} color={foreground} />
       <View style={styles.noticeBody}>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
         <Text variant="secondary" color={colors.text}>
@@ -75,7 +75,7 @@ export function Footnote({
 }: Pick<NoticeProps, 'message' | 'icon'>): ReactNode {
   return (
     <View style={styles.footnote}>
-      <Icon name={icon} size={18} />
+      <Icon isInline name={icon} size={18} />
       <Text variant="secondary" style={styles.footnoteText}>
         {message}
       </Text>

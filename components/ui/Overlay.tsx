@@ -1,7 +1,9 @@
+import { NavigationContext } from 'expo-router/react-navigation';
 import {
   createContext,
   use,
   useEffect,
+  useEffectEvent,
   useId,
   useState,
   type Dispatch,
@@ -60,6 +62,11 @@ export function Overlay({
   const id = useId();
   const [overlayIds, setOverlayIds] = use(OverlayStackContext);
   const isCovered = overlayIds.includes(id) && overlayIds.at(-1) !== id;
+
+  // A portal outlives its screen's focus, so it would cover a screen that a notice tap opens.
+  const navigation = use(NavigationContext);
+  const handleBlur = useEffectEvent(onClose);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 
   useEffect(() => {
     Keyboard.dismiss();

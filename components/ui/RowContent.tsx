@@ -38,8 +38,8 @@ export function RowContent({
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
-      <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={isLargeText ? styles.stackedTexts : styles.texts}>
+      <View style={[styles.body, isLargeText && styles.wrappingBody]}>
+        <View style={isLargeText ? styles.wideTexts : styles.texts}>
           <View style={styles.titleLine}>
             <Text
               variant="bodyStrong"
@@ -66,9 +66,10 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stackedBody: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+  wrappingBody: { flexWrap: 'wrap' },
   texts: { flex: 1 },
-  stackedTexts: { alignSelf: 'stretch' },
+  // An icon still fits beside the texts; anything wider moves below them.
+  wideTexts: { flexGrow: 1, flexShrink: 1, flexBasis: '80%' },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { maxWidth: '100%' },
   value: { maxWidth: '50%', textAlign: 'right' },

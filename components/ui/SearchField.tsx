@@ -19,7 +19,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
   const { colors } = useTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.inset }]}>
-      <Icon name="search" size={18} />
+      <Icon isInline name="search" size={18} />
       <Input
         role="searchbox"
         accessibilityLabel={label}

@@ -88,7 +88,7 @@ export function Sheet({
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
+              contentContainerStyle={[styles.body, footer ? styles.bodyAboveFooter : null]}
             >
               {children}
             </ScrollView>
@@ -119,9 +119,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   titles: { flex: 1 },
   body: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  bodyAboveFooter: { paddingBottom: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { FieldError, FramedInput } from './TextField';
 
 const INPUT_WIDTH = 92;
+const THUMB_SIZE = 20;
 
 interface SliderRowProps {
   label: string;
@@ -96,6 +97,7 @@ export function SliderRow({
         aria-valuemax={range.max}
         aria-valuenow={value}
         aria-valuetext={formatQuantity(value, unit)}
+        accessibilityValue={{ text: formatQuantity(value, unit) }}
         value={value}
         minimumValue={range.min}
         maximumValue={range.max}
@@ -104,6 +106,7 @@ export function SliderRow({
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
+        thumbSize={THUMB_SIZE}
         style={styles.slider}
       />
       {problem && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { Range } from '@/lib/settings/fieldSchemas';
 import { IconButton } from './IconButton';
@@ -51,6 +51,11 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.full },
-  value: { minWidth: 40, textAlign: 'center' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.full,
+  },
+  value: { minWidth: 60, textAlign: 'center' },
 });

@@ -10,7 +10,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
   const { foreground } = useTheme().colors.tones.danger;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
-      <Icon name="alert-circle" size={18} color={foreground} />
+      <Icon isInline name="alert-circle" size={18} color={foreground} />
       <Text variant="secondary" color={foreground} style={styles.errorText}>
         {message}
       </Text>

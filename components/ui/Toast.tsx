@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Tone } from '@/constants/colors';
-import { RADIUS, SIZES, SPACING } from '@/constants/layout';
+import { MOTION_MS, RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useTheme } from '@/hooks/useTheme';
 import { PillButton } from './Button';
 import { Icon } from './Icon';
@@ -35,7 +36,7 @@ export function showToast(content: ToastContent): void {
 function ToastCard({ message, tone = 'success', action }: ToastContent): ReactNode {
   const { colors } = useTheme();
   const surface = {
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
     borderColor: colors.border,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   };
@@ -67,7 +68,15 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const bottomOffset = useBottomInset() + BOTTOM_OFFSET;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  const duration = useIsMotionReduced() ? 0 : MOTION_MS.normal;
+  return (
+    <Toast
+      animationConfig={{ type: 'timing', duration }}
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

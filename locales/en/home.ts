@@ -16,7 +16,7 @@ export const home = {
     title: 'No apps yet — add one',
     message: 'Give each app its own flash, vibration or sound, and know who it is without looking.',
     otherApp: 'Another app',
-    otherAppSubtitle: 'Messages, a doorbell, a baby monitor',
+    otherAppSubtitle: 'Messages, doorbell, monitor…',
   },
   picker: {
     title: 'Add app',

@@ -5,7 +5,7 @@ import { renderApp } from '@/tests/support/renderApp';
 async function addMessagingApp() {
   const app = await renderApp({ isPremium: false });
   for (const name of ['Add app', 'Messages', 'Back']) {
-    await app.act(() => fireEvent.press(screen.getAllByRole('button', { name })[0]));
+    await app.act(() => fireEvent.press(screen.getAllByRole('button', { name })[0]!));
   }
   return app;
 }

@@ -15,7 +15,7 @@ describe.each([
   async function pressAddApp(isPremium: boolean) {
     const app = await renderApp({ settings, isPremium });
     const buttons = screen.getAllByRole('button', { name: 'Add app' });
-    await app.act(() => fireEvent.press(buttons[buttonIndex]));
+    await app.act(() => fireEvent.press(buttons[buttonIndex]!));
     return app;
   }
 

@@ -16,7 +16,12 @@ const freeSettings = buildSettings({
 export const scenes: Scene[] = [
   { name: 'typical', route: '/', options: TYPICAL_SAMPLE },
   { name: 'empty', route: '/', options: { isPremium: false } },
-  { name: 'free', route: '/', options: { isPremium: false, settings: freeSettings } },
+  {
+    name: 'free',
+    route: '/',
+    isFullHeight: true,
+    options: { isPremium: false, settings: freeSettings },
+  },
   { name: 'long-names', route: '/', options: LONG_NAMES_SAMPLE },
   { name: 'many-rules', route: '/', options: buildLargeSample() },
   {

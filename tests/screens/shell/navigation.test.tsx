@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { buildSettings } from '@/dev/buildSettings';
 import { SAMPLE_APPS } from '@/dev/sample/apps';
 import { FRESH_INSTALL, startSimulatedApp, type SimulatedApp } from '@/dev/simulatedApp';
 import type { NoticeKind } from '@/ports/notifier';
 import { onboardingCompleted } from '@/store/installation';
+import { testSkipped } from '@/store/playback';
 import { renderApp, renderStartedApp } from '@/tests/support/renderApp';
 
 async function postNotice(app: SimulatedApp, kind: NoticeKind) {
@@ -62,6 +64,34 @@ test.each([
 
   expect(app.getPathname()).toBe(expectedPath);
   expect(screen.getByRole('tab', { name })).toBeSelected();
+});
+
+test('the tab bar is hidden while the keyboard is open', async () => {
+  const app = await renderApp();
+  const keyboardEvent = { endCoordinates: { screenY: 400, height: 300 } };
+
+  await app.act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+  await app.act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('a sheet closes when another screen opens', async () => {
+  const app = await renderApp();
+  await app.act(() => fireEvent.press(screen.getByRole('button', { name: /^Switch/ })));
+
+  await app.navigate('/apps/add');
+
+  expect(screen.getByRole('heading', { name: 'Add app' })).toBeOnTheScreen();
+});
+
+test('a test that cannot play says why in a toast', async () => {
+  const app = await renderApp();
+
+  await app.act(() => app.runtime.store.dispatch(testSkipped('The camera is in use.')));
+
+  expect(screen.getByText('The camera is in use.')).toBeOnTheScreen();
 });
 
 test('Back leads to Home from a screen that a link opened', async () => {

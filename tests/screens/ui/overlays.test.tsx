@@ -106,7 +106,7 @@ describe('showToast', () => {
   test('shows the message until its timeout', async () => {
     await renderComponent(<Text>Screen</Text>);
 
-    act(() => showToast({ message: 'Saved' }));
+    await act(async () => showToast({ message: 'Saved' }));
     expect(screen.getByText('Saved')).toBeOnTheScreen();
     act(() => jest.advanceTimersByTime(4000));
 
@@ -116,7 +116,7 @@ describe('showToast', () => {
   test('runs its action on a press', async () => {
     const onPress = jest.fn();
     await renderComponent(<Text>Screen</Text>);
-    act(() => showToast({ message: 'Removed', action: { label: 'Undo', onPress } }));
+    await act(async () => showToast({ message: 'Removed', action: { label: 'Undo', onPress } }));
 
     await pressButton('Undo');
 

@@ -84,6 +84,15 @@ describe('the current time', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('13:00');
   });
 
+  test('follows a change of the time zone within a minute', async () => {
+    const app = await renderComponent(<Clock />, { startsAt });
+
+    app.phone.setTimeZone('Europe/London');
+    await act(() => app.advanceTime(30000));
+
+    expect(screen.getByRole('timer')).toHaveTextContent('12:01');
+  });
+
   test('follows a change of the clock style after a resume', async () => {
     const app = await renderComponent(<Clock />, { startsAt });
 
