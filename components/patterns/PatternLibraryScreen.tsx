@@ -28,8 +28,9 @@ export function PatternLibraryScreen(): ReactNode {
 
   function appendUsage(subtitle: string, id: string): string {
     const labels = listAppsUsingPattern(settings, { kind, id });
-    if (labels.length === 0) return subtitle;
-    return `${subtitle}\n${t('patterns.library.usedBy', { app: labels[0], count: labels.length })}`;
+    const [app] = labels;
+    if (app === undefined) return subtitle;
+    return `${subtitle}\n${t('patterns.library.usedBy', { app, count: labels.length })}`;
   }
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardSlice, Panel, ScreenList, SectionLabel, Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTheme } from '@/hooks/useTheme';
 import type { PatternKind } from '@/lib/patterns/usage';
 import { describePatternBriefly } from './describePattern';
 import { listCatalogEntries, type CatalogEntry } from './patternCatalog';
@@ -33,6 +34,7 @@ export function PatternList({
   renderRow,
 }: PatternListProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const settings = useAppSelector((state) => state.settings);
   const entries = listCatalogEntries(t, kind, settings);
   const hasOwnPatterns = entries.some(({ isPreset }) => !isPreset);
@@ -50,7 +52,7 @@ export function PatternList({
           {renderRow(entry, {
             title: name,
             subtitle: describePatternBriefly(t, pattern),
-            leading: <PatternThumbnail pattern={pattern} testId={id} />,
+            leading: !isLargeText && <PatternThumbnail pattern={pattern} testId={id} />,
             actions: <TestButton appearance="icon" name={name} pattern={pattern} testId={id} />,
           })}
         </CardSlice>

@@ -1,9 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Card, Notice, SwitchRow } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { CHANNELS } from '@/lib/patterns/channelPattern';
 import { buildSignature } from '@/lib/patterns/signature';
@@ -55,7 +56,10 @@ export function SignatureEditor({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings);
+  const { playback } = useRuntime().services;
   useStopTestOnLeave();
+  // An edit or another context's tab can remove the button that would stop a test.
+  useEffect(() => () => playback.stopTest(), [playback, routingRule]);
   const { id, flashOn, vibrateOn, soundOn, followsBlinkRhythm } = routingRule;
   const canFollowBlink = followsBlinkRhythm || (flashOn && (vibrateOn || soundOn));
 

@@ -44,7 +44,7 @@ export const patterns = {
     vibration_other: '{{count}} buzzes',
     sound_one: '1 beep',
     sound_other: '{{count}} beeps',
-    brief: '{{pulses}}, {{seconds}} s',
+    brief: '{{pulses}}, {{seconds}}\u00A0s',
     summary: '{{pulses}} in {{duration}}',
   },
   test: {

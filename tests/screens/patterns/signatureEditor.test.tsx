@@ -45,6 +45,15 @@ test('Stop ends a test', async () => {
   expect(app.phone.getPlayingChannels()).toEqual([]);
 });
 
+test('switching a channel off ends its test', async () => {
+  const app = await renderRule([ALL_CHANNELS]);
+  await pressControl(app, 'Test Flash');
+
+  await pressControl(app, 'Flash', 'switch');
+
+  expect(app.phone.getPlayingChannels()).toEqual([]);
+});
+
 test('leaving the screen ends a test', async () => {
   const app = await renderRule([ALL_CHANNELS]);
   await pressControl(app, 'Test this alert');
