@@ -8,9 +8,21 @@ import type { Clock } from '@/ports/clock';
 const ALL_VISIBLE_CALENDARS: string[] = [];
 // Android stores an all-day event as UTC days, which are less than a day away from the local ones.
 const QUERY_MARGIN_MS = Duration.fromObject({ days: 1 }).toMillis();
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
+// A script's ten digits are consecutive, and start at a code point that ends in hexadecimal 0. In
+// the Indic scripts from Devanagari to Sinhala, they start at one that ends in 6.
+const INDIC_PATTERN = /[\u0900-\u0dff]/;
+
+/** expo-calendar writes its ISO dates in the digits of the phone's locale, such as Persian ones. */
+function normalizeDigits(isoDate: string): string {
+  return isoDate.replace(NON_ASCII_PATTERN, (digit) =>
+    String((digit.charCodeAt(0) % 16) - (INDIC_PATTERN.test(digit) ? 6 : 0)),
+  );
+}
 
 function convertBoundary(boundary: string | Date, isAllDay: boolean, zone: string): number {
-  const utcTime = DateTime.fromJSDate(new Date(boundary), { zone: 'utc' });
+  const date = typeof boundary === 'string' ? new Date(normalizeDigits(boundary)) : boundary;
+  const utcTime = DateTime.fromJSDate(date, { zone: 'utc' });
   return (isAllDay ? utcTime.setZone(zone, { keepLocalTime: true }) : utcTime).toMillis();
 }
 

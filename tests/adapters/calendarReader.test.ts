@@ -57,6 +57,29 @@ test('reads an untitled event with an empty title', async () => {
   expect(await reader.currentEvents(STANDUP_START)).toMatchObject([{ title: '' }]);
 });
 
+test.each(['arab', 'arabext', 'beng', 'deva', 'mlym', 'mymr', 'olck', 'thai', 'tibt'])(
+  'reads dates that are written in %s digits',
+  async (numberingSystem) => {
+    const { format } = new Intl.NumberFormat('en', { numberingSystem });
+    const localizeDigits = (text: string) => text.replace(/\d/g, (digit) => format(Number(digit)));
+    const endDate = '2027-03-01T18:46:59.000Z';
+    const reader = createReader({});
+    jest
+      .mocked(Calendar.listEvents)
+      .mockResolvedValue([
+        {
+          ...STANDUP,
+          startDate: localizeDigits(STANDUP.startDate),
+          endDate: localizeDigits(endDate),
+        } as Calendar.ExpoCalendarEvent,
+      ]);
+
+    expect(await reader.currentEvents(STANDUP_START)).toMatchObject([
+      { start: STANDUP_START, end: Date.parse(endDate) },
+    ]);
+  },
+);
+
 test.each([
   ['Pacific/Auckland', '2027-03-14T00:00+13:00', '2027-03-15T00:00+13:00'],
   ['America/New_York', '2027-03-14T00:00-05:00', '2027-03-15T00:00-04:00'],
