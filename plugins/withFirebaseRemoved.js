@@ -17,6 +17,10 @@ const REMOVED_COMPONENTS = {
   ],
 };
 
+// Firebase is not on the app's compile classpath, so Android lint cannot resolve these classes or
+// their superclasses. An Instantiatable finding would fail the release build.
+const LINT_CHECKS = 'Instantiatable,MissingClass';
+
 module.exports = function withFirebaseRemoved(config) {
   return withAndroidManifest(config, (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
@@ -25,7 +29,7 @@ module.exports = function withFirebaseRemoved(config) {
         (element) => !classNames.includes(element.$['android:name']),
       );
       const removalMarkers = classNames.map((className) => ({
-        $: { 'android:name': className, 'tools:node': 'remove' },
+        $: { 'android:name': className, 'tools:node': 'remove', 'tools:ignore': LINT_CHECKS },
       }));
       application[tag] = [...otherElements, ...removalMarkers];
     }

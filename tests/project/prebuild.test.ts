@@ -140,6 +140,12 @@ describe('the Gradle project', () => {
     expect(readAndroidFile('app/build.gradle')).toContain("System.getenv('BECKON_KEYSTORE_PATH')");
   });
 
+  test("exempts a removed Firebase component from Android lint's class checks", () => {
+    expect(readAndroidFile('app/src/main/AndroidManifest.xml')).toMatch(
+      /ExpoFirebaseMessagingService"[^>]*tools:ignore="Instantiatable,MissingClass"/,
+    );
+  });
+
   test('gains no duplicate entry from a second prebuild', () => {
     const filePaths = ['app/build.gradle', 'app/src/main/AndroidManifest.xml'];
     const countLines = () =>
