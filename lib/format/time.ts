@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 import { DateTime, Info } from 'luxon';
+import { HOUR_MS, MINUTE_MS } from '@/lib/schedule/interval';
 
 export interface TimeFormat {
   zone: string;
   uses24HourClock: boolean;
 }
 
-const MINUTE_MS = 60000;
-const HOUR_MS = 60 * MINUTE_MS;
 // For this locale, Luxon uses its own month and weekday names and makes no Intl call.
 const LOCALE = 'en-US';
 

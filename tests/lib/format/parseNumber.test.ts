@@ -6,6 +6,7 @@ test.each([
   ['200ms', 'ms', 200],
   ['200 MS', 'ms', 200],
   ['1 000', 'ms', 1000],
+  ['1\u202F000,5 ms', 'ms', 1000.5],
   ['1,000', 'ms', 1000],
   ['1,5', 's', 1.5],
   ['0,125', 's', 0.125],
@@ -29,6 +30,13 @@ test.each([
 
 test.each(['', ' ', 'ms', 'fast', '1.2.3', '1,2,3', '1e3', '20-30', '5 kg', 'Infinity'])(
   'rejects "%s"',
+  (text) => {
+    expect(parseNumber(text, 'ms')).toBeNull();
+  },
+);
+
+test.each(['3 5', '12 00', '1 0000', '1000 000', '1, 5', '0 500'])(
+  'rejects "%s", whose space does not group thousands',
   (text) => {
     expect(parseNumber(text, 'ms')).toBeNull();
   },

@@ -25,9 +25,12 @@ test.each(['-10,5', '121', '1000'])('reports %j as out of range', (text) => {
   expect(parseThreshold(text)).toEqual({ problem: 'outOfRange' });
 });
 
-test.each(['abc', '-', '1e1', '0x10', '35 Hz', '3,5,5'])('reports %j as not a number', (text) => {
-  expect(parseThreshold(text)).toEqual({ problem: 'notANumber' });
-});
+test.each(['abc', '-', '1e1', '0x10', '35 Hz', '3,5,5', '3 5', '1 10 dB'])(
+  'reports %j as not a number',
+  (text) => {
+    expect(parseThreshold(text)).toEqual({ problem: 'notANumber' });
+  },
+);
 
 test('an audiogram survives its form unchanged', () => {
   const thresholds = createThresholds('left', [0, null, 37.5, -5, 'noResponse']);
