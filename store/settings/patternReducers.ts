@@ -15,7 +15,7 @@ import { upsertById } from './upsertById';
 // Routing rules are read through `current`: iterating the draft would create a proxy for each of
 // what can be thousands.
 
-function removeUnusedTones(settings: Settings): void {
+export function removeUnusedTones(settings: Settings): void {
   const { routingRules, tones } = current(settings);
   const usedIds = new Set(routingRules.map((rule) => rule.toneId));
   if (tones.every(({ id }) => usedIds.has(id))) return;

@@ -6,6 +6,7 @@ import type { AppRule, RoutingRule } from '@/lib/routing/schema';
 import { DEFAULT_CONTEXT_ID } from '@/lib/schedule/schema';
 import type { Settings } from '@/lib/settings/schema';
 import { removeLearnedWeights } from './learningReducers';
+import { removeUnusedTones } from './patternReducers';
 
 export type AppRuleChanges = Partial<Omit<AppRule, keyof NewAppRule>>;
 export type RoutingRuleChanges = Partial<Omit<RoutingRule, 'id' | 'appRuleId' | 'contextId'>>;
@@ -43,6 +44,7 @@ export const ruleReducers = {
     settings.appRules = settings.appRules.filter((rule) => rule.id !== payload.id);
     settings.routingRules = settings.routingRules.filter((rule) => rule.appRuleId !== payload.id);
     removeLearnedWeights(settings, payload.packageName);
+    removeUnusedTones(settings);
   },
 
   routingRuleChanged(
@@ -67,6 +69,7 @@ export const ruleReducers = {
     settings.routingRules = settings.routingRules.filter(
       (rule) => rule.id !== id || rule.contextId === DEFAULT_CONTEXT_ID,
     );
+    removeUnusedTones(settings);
   },
 
   neverMissApplied(

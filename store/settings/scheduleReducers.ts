@@ -1,6 +1,7 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_CONTEXT_ID, type Context, type QuietHours } from '@/lib/schedule/schema';
 import type { Settings } from '@/lib/settings/schema';
+import { removeUnusedTones } from './patternReducers';
 import { upsertById } from './upsertById';
 
 export const scheduleReducers = {
@@ -27,5 +28,6 @@ export const scheduleReducers = {
     if (id === DEFAULT_CONTEXT_ID) return;
     settings.contexts = settings.contexts.filter((context) => context.id !== id);
     settings.routingRules = settings.routingRules.filter((rule) => rule.contextId !== id);
+    removeUnusedTones(settings);
   },
 };

@@ -67,3 +67,28 @@ test('applying a band retunes every rule and keeps its beeps', () => {
     { band: 'low', followsBestBand: true, beeps: 3 },
   ]);
 });
+
+describe.each([
+  ['deleting its app rule', settingsActions.appRuleDeleted({ id: 'first', packageName: 'first' })],
+  ['reverting its routing rule', settingsActions.routingRuleReverted('first-work')],
+  ['deleting its context', settingsActions.contextDeleted('work')],
+])('%s', (_description, removal) => {
+  const customization = [
+    settingsActions.routingRuleCustomized({
+      id: 'first-work',
+      appRuleId: 'first',
+      contextId: 'work',
+    }),
+    chooseHighTone('first-work'),
+  ];
+
+  test('removes a tone that no other rule uses', () => {
+    expect(reduceActions(...customization, removal).tones).toEqual([]);
+  });
+
+  test('keeps a tone that another rule uses', () => {
+    expect(reduceActions(...customization, chooseHighTone('second'), removal).tones).toHaveLength(
+      1,
+    );
+  });
+});
