@@ -1,47 +1,16 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
 import type { ChannelPattern } from '@/lib/patterns/channelPattern';
 import { listPulses } from '@/lib/patterns/pulses';
 import { MAX_AMPLITUDE } from '@/lib/patterns/schema';
 import type { PlayingTest } from '@/store/playback';
+import { Playhead } from './Playhead';
 
 const MIN_PULSE_PERCENT = 0.5;
 const MIN_PULSE_HEIGHT = 5;
 const UNSELECTED_OPACITY = 0.4;
-
-function Playhead({ test, axisMs }: { test: PlayingTest; axisMs: number }): ReactNode {
-  const { colors } = useTheme();
-  const { clock } = useRuntime().ports;
-  const positionMs = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({
-    left: `${100 * Math.min(1, positionMs.get() / axisMs)}%`,
-  }));
-
-  useEffect(() => {
-    const elapsedMs = clock.getMonotonicTime() - test.startsAt;
-    const startMs = Math.max(0, elapsedMs);
-    const timing = { duration: Math.max(0, test.durationMs - startMs), easing: Easing.linear };
-    positionMs.set(startMs);
-    positionMs.set(withDelay(Math.max(0, -elapsedMs), withTiming(test.durationMs, timing)));
-  }, [clock, positionMs, test]);
-
-  return (
-    <Animated.View
-      testID="playhead"
-      style={[styles.playhead, { backgroundColor: colors.text }, style]}
-    />
-  );
-}
 
 interface PulseTrackProps {
   pattern: ChannelPattern;
@@ -99,11 +68,4 @@ export function PulseTrack({
 
 const styles = StyleSheet.create({
   track: { flex: 1 },
-  playhead: {
-    position: 'absolute',
-    top: -5,
-    bottom: -5,
-    width: 2,
-    marginLeft: -1,
-  },
 });

@@ -69,7 +69,6 @@ export const patterns = {
     mutedTitle: 'Alarm volume is off',
     mutedMessage: 'Beckon’s sounds use the alarm volume, so this one can’t be heard.',
     soundSettings: 'Open sound settings',
-    noSoundSettings: 'Open your phone’s Settings and choose Sound.',
   },
   library: {
     title: 'Patterns',
