@@ -24,7 +24,7 @@ const FIELD_PROBLEMS: Record<PropertyKey, ValueProblem | undefined> = {
   keywords: { type: 'tooManyKeywords' },
 };
 
-function getValueAt(root: unknown, path: ValuePath): unknown {
+export function getValueAt(root: unknown, path: ValuePath): unknown {
   return path.reduce<unknown>(
     (value, key) =>
       typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined,

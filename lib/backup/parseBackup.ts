@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { settingsSchema, type Settings } from '@/lib/settings/schema';
 import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION } from './backupFile';
 import { findInconsistency } from './findInconsistency';
-import { convertIssue, refuseValue } from './invalidValue';
+import { convertIssue, getValueAt, refuseValue } from './invalidValue';
 import type { Refusal } from './refusal';
 
 export interface ParsedBackup {
@@ -22,9 +22,25 @@ const backupSchema = z.object({
   settings: settingsSchema,
 });
 
+/** Parsing the whole file collects every issue, which takes gigabytes for 5 MB of invalid records. */
+function findFirstRecordIssue(file: unknown): z.core.$ZodIssue | undefined {
+  for (const [field, schema] of Object.entries(settingsSchema.shape)) {
+    const records = getValueAt(file, ['settings', field]);
+    if (!(schema instanceof z.ZodArray) || !Array.isArray(records)) continue;
+    for (const [index, record] of records.entries()) {
+      const issue = schema.element.safeParse(record).error?.issues[0];
+      if (issue) return { ...issue, path: ['settings', field, index, ...issue.path] };
+    }
+  }
+  return undefined;
+}
+
 function validateBackup(file: unknown): ParseResult {
   if (!markerSchema.safeParse(file).success) return { refusal: { cause: 'foreign' } };
   if (newerVersionSchema.safeParse(file).success) return { refusal: { cause: 'newerFormat' } };
+
+  const recordIssue = findFirstRecordIssue(file);
+  if (recordIssue) return { refusal: refuseValue(file, convertIssue(file, recordIssue)) };
 
   const result = backupSchema.safeParse(file);
   if (!result.success) {

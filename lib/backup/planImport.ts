@@ -30,11 +30,11 @@ export function planImport({
   const appRules = imported.appRules
     .filter(({ id }) => chosenAppRuleIds.has(id))
     .slice(0, appRuleLimit ?? Infinity);
-  const omittedContexts = imported.contexts.filter(
-    ({ isDefault }) => !isDefault && !canAdd.context,
-  );
+  const omittedContexts = canAdd.context
+    ? []
+    : imported.contexts.filter(({ isDefault }) => !isDefault);
   const contexts = imported.contexts
-    .filter((context) => !omittedContexts.includes(context))
+    .filter(({ isDefault }) => isDefault || canAdd.context)
     .map((context) => (canAdd.calendarTrigger ? context : { ...context, calendarKeywords: [] }));
   const omitsAudiogram = imported.hearingProfile?.source === 'audiogram' && !canAdd.audiogram;
   const hearingProfile = omitsAudiogram ? current.hearingProfile : imported.hearingProfile;

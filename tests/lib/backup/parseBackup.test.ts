@@ -71,6 +71,9 @@ test.each<[string, unknown, object]>([
   ['settings.quietHours[1].start', '25:00', { type: 'invalidTime' }],
   ['settings.appearance', 'pink', { type: 'notAllowed', options: 'system, light, dark' }],
   ['settings.tones[0].frequencyHz', 440, { type: 'wrongFrequency' }],
+  ['settings.appRules[1].id', '__proto__', { type: 'invalid' }],
+  ['settings.appRules[1].id', 'constructor', { type: 'invalid' }],
+  ['settings.hearingProfile.createdAt', 9e15, { type: 'aboveMaximum', limit: 8.64e15 }],
   ['settings.appRules[1].id', 'chat', { type: 'duplicate' }],
   ['settings.appRules[1].packageName', 'com.example.chat', { type: 'duplicate' }],
   ['settings.appRules[0].muteKeywords[0]', 'CAFE', { type: 'duplicate' }],
@@ -103,6 +106,23 @@ test('a refusal in a routing rule names its app and quotes the value', () => {
   expect(parseBackup(text)).toMatchObject({
     refusal: { value: '"loud"', record: { kind: 'app', name: 'Glucose' } },
   });
+});
+
+test('a list of invalid records is validated only up to the first', () => {
+  const file = JSON.parse(editFile('settings.appRules', [{}, {}]));
+  const getId = jest.fn();
+  Object.defineProperty(file.settings.appRules[1], 'id', { get: getId, enumerable: true });
+  jest.spyOn(JSON, 'parse').mockReturnValueOnce(file);
+
+  parseBackup(TEXT);
+
+  expect(getId).not.toHaveBeenCalled();
+});
+
+test('a value nested 100,000 lists deep is refused at its location', () => {
+  const text = TEXT.replace('"dark"', '['.repeat(100000) + ']'.repeat(100000));
+
+  expect(parseBackup(text)).toMatchObject({ refusal: { location: 'settings.appearance' } });
 });
 
 test('any JSON in any section gives a result and never throws', () => {
