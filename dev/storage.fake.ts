@@ -9,6 +9,8 @@ export type WriteFault = 'fail' | 'killBefore' | 'killAfter';
 export interface StorageControls {
   /** Applies `fault` once, to write number `writeNumber` from now; 1 is the next write. */
   injectWriteFault(writeNumber: number, fault: WriteFault): void;
+  /** Makes `multiSet` reject at the first row that takes the values past `byteCount` in total. */
+  setCapacity(byteCount: number): void;
   /** Counts `multiSet`, `multiRemove` and `clear`. */
   getWriteCount(): number;
   /** UTF-8 bytes of the values under the keys that start with `keyPrefix`, which has no digit. */
@@ -28,7 +30,27 @@ interface ByteCounter {
   reset(): void;
 }
 
+/** Android stores a larger row, and then fails every read that includes it. */
+const MAX_READABLE_ROW_BYTES = 2 * 1024 * 1024;
+
 const encoder = new TextEncoder();
+
+function countBytes(text = ''): number {
+  return encoder.encode(text).length;
+}
+
+function assertRowsFit(
+  storage: Map<string, string>,
+  rows: [string, string][],
+  capacity: number,
+): void {
+  let byteCount = countBytes([...storage.values()].join(''));
+  for (const [key, value] of rows) {
+    byteCount += countBytes(value) - countBytes(storage.get(key));
+    if (byteCount > capacity)
+      throw new Error(`Row ${key} exceeds the capacity of ${capacity} bytes`);
+  }
+}
 
 function createByteCounter(): ByteCounter {
   const byteCounts = new Map<string, number>();
@@ -36,8 +58,7 @@ function createByteCounter(): ByteCounter {
     addValue(key, value) {
       // A key counts up to its first digit, so numbered keys do not add a counter each.
       const counterKey = key.replace(/(\d).*/, '$1');
-      const byteCount = encoder.encode(value).length;
-      byteCounts.set(counterKey, (byteCounts.get(counterKey) ?? 0) + byteCount);
+      byteCounts.set(counterKey, (byteCounts.get(counterKey) ?? 0) + countBytes(value));
     },
     getByteCount: (keyPrefix = '') =>
       [...byteCounts].reduce(
@@ -53,6 +74,7 @@ export function createFakeStorage(system: PhoneSystem): FakeStorage {
   const bytesRead = createByteCounter();
   const bytesWritten = createByteCounter();
   let writeCount = 0;
+  let capacity: number | null = null;
   let pendingFault: { remainingWriteCount: number; fault: WriteFault } | null = null;
 
   function takeFault(): WriteFault | null {
@@ -83,12 +105,17 @@ export function createFakeStorage(system: PhoneSystem): FakeStorage {
         await Promise.resolve();
         return keys.map((key) => {
           const value = state.storage.get(key) ?? null;
-          if (value !== null) bytesRead.addValue(key, value);
+          if (value === null) return [key, null] as const;
+          if (countBytes(value) > MAX_READABLE_ROW_BYTES) {
+            throw new Error(`Row ${key} exceeds ${MAX_READABLE_ROW_BYTES} bytes`);
+          }
+          bytesRead.addValue(key, value);
           return [key, value] as const;
         });
       },
       multiSet: (rows) =>
         commitWrite(() => {
+          if (capacity !== null) assertRowsFit(state.storage, rows, capacity);
           for (const [key, value] of rows) {
             state.storage.set(key, value);
             bytesWritten.addValue(key, value);
@@ -102,6 +129,9 @@ export function createFakeStorage(system: PhoneSystem): FakeStorage {
   const controls: StorageControls = {
     injectWriteFault(writeNumber, fault) {
       pendingFault = { remainingWriteCount: writeNumber, fault };
+    },
+    setCapacity(byteCount) {
+      capacity = byteCount;
     },
     getWriteCount: () => writeCount,
     getBytesRead: bytesRead.getByteCount,

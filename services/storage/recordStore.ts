@@ -36,6 +36,9 @@ export interface RecordStore {
   writeFailure: SnapshotSource<boolean>;
 }
 
+/** AsyncStorage's `multiGet` takes time quadratic in its number of keys. */
+const READ_BATCH_KEY_COUNT = 500;
+
 /** A record that awaits its write. `value` is undefined for a removal. */
 interface QueuedRow {
   value: unknown;
@@ -92,20 +95,26 @@ export function createRecordStore(
     if (!storedKeys.has(FORMAT_VERSION_KEY)) {
       queuedRows.set(FORMAT_VERSION_KEY, { value: STORAGE_FORMAT_VERSION });
     }
-    const rows = [...queuedRows];
+    const removals = [...queuedRows].filter(([, row]) => row.value === undefined);
+    const writes = [...queuedRows].filter(([, row]) => row.value !== undefined);
+    // Removals go first, so that a full database has their space for the writes.
+    const rows = [...removals, ...writes];
     await storage.multiSet(rows.map(([key, row]) => [key, serializeRow(row)]));
-    const removedKeys: string[] = [];
     for (const [key, row] of rows) {
       if (queuedRows.get(key) === row) queuedRows.delete(key);
-      if (row.value === undefined) {
-        storedKeys.delete(key);
-        removedKeys.push(key);
-      } else {
-        storedKeys.add(key);
-      }
     }
+    for (const [key] of writes) storedKeys.add(key);
+    for (const [key] of removals) storedKeys.delete(key);
+    if (removals.length === 0) return;
     // A tombstone that outlives this call is removed when it is next read.
-    if (removedKeys.length > 0) await storage.multiRemove(removedKeys).catch(() => undefined);
+    await storage.multiRemove(removals.map(([key]) => key)).catch(() => undefined);
+  }
+
+  /** While writes fail, each compacted or expired log row would otherwise stay in the queue. */
+  function dropRemovalsOfUnstoredRows(): void {
+    for (const [key, row] of queuedRows) {
+      if (row.value === undefined && !storedKeys.has(key)) queuedRows.delete(key);
+    }
   }
 
   async function writeQueuedRows(): Promise<void> {
@@ -114,7 +123,9 @@ export function createRecordStore(
       () => false,
     );
     isWriteScheduled = false;
-    if (!isOpen || queuedRows.size === 0) return;
+    if (!isOpen) return;
+    dropRemovalsOfUnstoredRows();
+    if (queuedRows.size === 0) return;
     await writeTransaction().then(
       () => setWriteFailing(false),
       () => setWriteFailing(true),
@@ -153,8 +164,10 @@ export function createRecordStore(
       texts.set(key, queuedRow ? serializeRow(queuedRow) : null);
       if (!queuedRow && storedKeys.has(key)) keysToRead.push(key);
     }
-    if (keysToRead.length === 0) return texts;
-    for (const [key, text] of await storage.multiGet(keysToRead)) texts.set(key, text);
+    for (let index = 0; index < keysToRead.length; index += READ_BATCH_KEY_COUNT) {
+      const rows = await storage.multiGet(keysToRead.slice(index, index + READ_BATCH_KEY_COUNT));
+      for (const [key, text] of rows) texts.set(key, text);
+    }
     return texts;
   }
 

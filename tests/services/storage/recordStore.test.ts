@@ -110,6 +110,44 @@ test('the next write also stores the rows of a failed one', async () => {
   expect(await readCounts(openRecordStore(phone))).toEqual({ a: 3, b: 4 });
 });
 
+test('a record that was removed before it could be stored is not written', async () => {
+  const { phone, records, settle } = await openWithCounts();
+  phone.configure({ failingCalls: ['storage.multiSet'] });
+  records.writeRecord('count/c', 3);
+  await settle();
+
+  phone.configure({ failingCalls: [] });
+  records.removeRecord('count/c');
+  await settle();
+
+  expect(phone.storage.getWriteCount()).toBe(0);
+});
+
+test('full storage takes a queued record once another record is removed', async () => {
+  const { phone, rows, records, settle } = await openWithCounts();
+  phone.storage.setCapacity([...rows.values()].join('').length);
+  records.writeRecord('count/c', 3);
+  await settle();
+  expect(rows.has('count/c')).toBe(false);
+
+  records.removeRecord('count/a');
+  await settle();
+
+  expect(await readCounts(openRecordStore(phone))).toEqual({ b: 2, c: 3 });
+});
+
+test('1,200 records are read in three batches', async () => {
+  const { phone, records, settle } = openRecordStore();
+  for (let index = 0; index < 1200; index++) records.writeRecord(`count/${index}`, index);
+  await settle();
+  const initialCallCount = phone.getCallCount('storage.multiGet');
+
+  const counts = await records.readRecords('count/', z.int());
+
+  expect(counts.size).toBe(1200);
+  expect(phone.getCallCount('storage.multiGet') - initialCallCount).toBe(3);
+});
+
 test('consecutive failures are reported once, and so is the recovery', async () => {
   const { phone, records, problems } = await openWithCounts();
   phone.configure({ failingCalls: ['storage.multiSet'] });
