@@ -23,6 +23,7 @@ module.exports = {
       displayName: 'android',
       preset: 'jest-expo/android',
       setupFiles: ['<rootDir>/tests/support/setupAndroid.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/failOnConsoleError.ts'],
       testMatch: ['<rootDir>/tests/{screens,acceptance,adapters}/**/*.test.{ts,tsx}'],
     },
   ],

@@ -41,9 +41,13 @@ export async function renderStartedApp(app: SimulatedApp, route = '/'): Promise<
   let renderedRuntime = app.runtime;
   let processCount = 1;
   let currentPathname = route;
+  const createAppRoot = () => (
+    <AppRoot key={processCount} runtime={renderedRuntime} routeContext={routeContext} />
+  );
+  let appRoot = createAppRoot();
   const createRoot = () => (
     <>
-      <AppRoot key={processCount} runtime={renderedRuntime} routeContext={routeContext} />
+      {appRoot}
       <PathnameObserver onRender={(pathname) => (currentPathname = pathname)} />
     </>
   );
@@ -59,6 +63,7 @@ export async function renderStartedApp(app: SimulatedApp, route = '/'): Promise<
     if (app.runtime !== renderedRuntime) {
       renderedRuntime = app.runtime;
       processCount += 1;
+      appRoot = createAppRoot();
       view.rerender(createRoot());
       await settle();
     }
@@ -89,6 +94,10 @@ export async function renderStartedApp(app: SimulatedApp, route = '/'): Promise<
       await runInAct(callback);
     },
     navigate: (href) => runInAct(() => router.push(href)),
-    getPathname: () => currentPathname,
+    getPathname() {
+      // The router does not notify subscribers of its initial route. React skips `appRoot`.
+      view.rerender(createRoot());
+      return currentPathname;
+    },
   };
 }
