@@ -9,6 +9,10 @@
   flex: 1;
 }
 
+.panel-row .panel-field:has([type='datetime-local']) {
+  flex-basis: 210px;
+}
+
 .panel-button {
   flex: none;
   height: 38px;
@@ -42,6 +46,7 @@
 
 .panel-field {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 4px;
   min-width: 0;
 }

@@ -28,6 +28,7 @@
 }
 
 .panel {
+  container-type: inline-size;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 14px;
@@ -96,14 +97,13 @@
 
 .panel-tabs {
   display: flex;
-  flex-wrap: wrap;
-  border-bottom: 1px solid var(--panel-border);
 }
 
 .panel-tabs button {
-  padding: 10px 14px;
+  flex: auto;
+  padding: 10px 0;
   border: 0;
-  border-bottom: 3px solid transparent;
+  border-bottom: 2px solid var(--panel-border);
   font: 600 14px var(--panel-font);
   color: var(--panel-text-secondary);
   background: none;
@@ -113,6 +113,13 @@
 .panel-tabs [aria-selected='true'] {
   border-color: var(--panel-primary);
   color: var(--panel-primary);
+}
+
+@container (width < 480px) {
+  .panel-tabs {
+    display: grid;
+    grid-template-columns: repeat(3, 1fr);
+  }
 }
 
 .panel-lane {
@@ -148,9 +155,6 @@
   stroke-width: 2;
   stroke-linecap: round;
   stroke-linejoin: round;
-  transition:
-    background 0.4s,
-    stroke 0.4s;
 }
 
 .panel-lane[data-playing='true'] svg {

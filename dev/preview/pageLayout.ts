@@ -1,6 +1,6 @@
 import type { PreviewWindow } from './previewWindow';
 
-const MIN_WORKBENCH_WIDTH = 900;
+const wideWindowQuery = window.matchMedia('(min-width: 900px)');
 
 export function isInsideWorkbench(): boolean {
   return window.parent !== window;
@@ -8,7 +8,12 @@ export function isInsideWorkbench(): boolean {
 
 /** A wide top-level page shows the phone and the panel. Any other page is the phone's screen. */
 export function isWorkbenchPage(): boolean {
-  return !isInsideWorkbench() && window.innerWidth >= MIN_WORKBENCH_WIDTH;
+  return !isInsideWorkbench() && wideWindowQuery.matches;
+}
+
+/** The page chooses its layout when it loads, so a resize to the other layout reloads it. */
+export function reloadOnLayoutChange(): void {
+  wideWindowQuery.addEventListener('change', () => window.location.reload());
 }
 
 /** Automation that shows only the phone's screen gets no panel, and drives the fakes directly. */

@@ -6,10 +6,10 @@ import { TEST_FREQUENCIES_HZ, type HearingProfile, type Threshold } from '@/lib/
 import { STRONGEST_VIBRATION_PATTERN_ID } from '@/lib/patterns/presetIds';
 import { DEFAULT_REMINDER } from '@/lib/routing/defaults';
 import { PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 import { SAMPLE_APPS } from './apps';
 import { buildMessage, INCOMING_CALL } from './notifications';
 
-const MINUTE_MS = 60000;
 const { messages, mail, glucose, doorbell } = SAMPLE_APPS;
 
 function buildThresholds(ear: Threshold['ear'], levels: number[]): Threshold[] {

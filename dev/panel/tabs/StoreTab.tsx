@@ -25,7 +25,12 @@ export function StoreTab({ phone }: { phone: SimulatedPhone }): ReactElement {
 
   function setDelay(delayMs: number): void {
     phone.configure({
-      callDelaysMs: { ...callDelaysMs, 'billing.purchase': delayMs, 'billing.restore': delayMs },
+      callDelaysMs: {
+        ...callDelaysMs,
+        'billing.getProduct': delayMs,
+        'billing.purchase': delayMs,
+        'billing.restore': delayMs,
+      },
     });
   }
 

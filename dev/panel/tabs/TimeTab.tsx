@@ -5,8 +5,8 @@ import { Action, Choice, Group, Item, Row, TextInput, Toggle } from '@/dev/panel
 import { formatPhoneTime } from '@/dev/panel/formatPhoneTime';
 import type { SimulatedPhone } from '@/dev/simulatedPhone';
 import type { CalendarEvent } from '@/lib/schedule/calendarEvent';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 
-const MINUTE_MS = 60000;
 const EVENT_DURATION_MS = 30 * MINUTE_MS;
 const SKIP_MINUTES = { '+1 min': 1, '+5 min': 5, '+1 hour': 60, '+8 hours': 480 };
 const TIME_ZONES = [
