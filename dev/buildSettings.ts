@@ -76,7 +76,7 @@ function buildRules(fields: AppFields): { appRule: AppRule; routingRules: Routin
   };
 }
 
-function buildContext(fields: ContextFields): Context {
+export function buildContext(fields: ContextFields): Context {
   return {
     id: toId(fields.name),
     colour: 'teal',

@@ -1,3 +1,4 @@
+import { buildContext } from '@/dev/buildSettings';
 import { NO_OVERRIDES } from '@/lib/schedule/overrides';
 import type { Context, QuietHours, TimeTrigger } from '@/lib/schedule/schema';
 import type { ScheduleInput } from '@/lib/schedule/timeline';
@@ -22,18 +23,8 @@ export function createQuietHours(...spans: TimeTrigger[]): QuietHours[] {
   });
 }
 
-/** The id is the name in lower case. */
 export function createContext(name: string, fields: Partial<Context> = {}): Context {
-  return {
-    id: name.toLowerCase(),
-    name,
-    colour: 'teal',
-    isDefault: false,
-    timeTriggers: [],
-    calendarKeywords: [],
-    quietHoursMode: 'inherit',
-    ...fields,
-  };
+  return buildContext({ name, ...fields });
 }
 
 /** `fields.contexts` are added to the Default context. */

@@ -39,7 +39,4 @@ export function listSummaries({ phone }: SimulatedApp) {
   return phone.noticeHistory.flatMap((notice) => (notice.kind === 'summary' ? [notice] : []));
 }
 
-export async function listLogMessages(app: SimulatedApp, type: 'contextSwitch' | 'error') {
-  const entries = (await app.readLog()).filter((entry) => entry.type === type);
-  return entries.map(({ message }) => message).reverse();
-}
+export { listMessages as listLogMessages } from './alertFixtures';
