@@ -84,8 +84,9 @@ export function createActivityLog(
     }
     writeLogRow(records, 'entry', nextSequence++, [entry]);
     singleRowCount += 1;
-    // Compaction reads rows, so it prefers to follow an alert rather than an entry of start-up.
-    if (singleRowCount < (entry.type === 'alert' ? 1 : 2) * CHUNK_ENTRY_COUNT) return;
+    // Compaction reads rows, which start-up must not do, so it waits for an alert if it can.
+    const compactionThreshold = entry.type === 'alert' ? CHUNK_ENTRY_COUNT : 2 * CHUNK_ENTRY_COUNT;
+    if (singleRowCount < compactionThreshold) return;
     singleRowCount = 0;
     tasks.trackPromise(enqueueOperation(compactRows));
   }

@@ -107,6 +107,19 @@ test('an alert that arrives during the deletion leaves no row', async () => {
   expect([...app.phone.state.storage].join()).not.toMatch(/glucose/i);
 });
 
+test('a log compaction that outlasts the deletion leaves no entry', async () => {
+  const app = await startUsedApp();
+  for (let index = 0; index < 50; index++) {
+    app.runtime.services.log.append({ type: 'alert', message: 'Old entry' });
+  }
+  app.phone.configure({ callDelaysMs: { 'storage.multiGet': 50 } });
+  await app.settle();
+
+  await deleteAllData(app);
+
+  expect([...app.phone.state.storage.values()].join()).not.toMatch('Old entry');
+});
+
 test('a deletion that fails keeps the settings and the alerts', async () => {
   const app = await startUsedApp();
   app.phone.configure({ failingCalls: ['storage.clear'] });

@@ -1,9 +1,18 @@
+import { buildSettings } from '@/dev/buildSettings';
+import { listEvents } from '@/dev/observeAlerts';
 import { startSimulatedApp, type SimulatedApp } from '@/dev/simulatedApp';
 import type { WriteFault } from '@/dev/storage.fake';
+import { formatBackup } from '@/lib/backup/backupFile';
 import { MINUTE_MS } from '@/lib/schedule/interval';
 import { DEFAULT_SETTINGS } from '@/lib/settings/schema';
 import { settingsActions } from '@/store/settings';
-import { CHAT_PACKAGE, CHAT_ROUTING_RULE_ID, FULL_SETTINGS } from '@/tests/support/storageFixtures';
+import { listMessages } from '@/tests/support/alertFixtures';
+import {
+  CHAT_PACKAGE,
+  CHAT_ROUTING_RULE_ID,
+  FULL_SETTINGS,
+  importFile,
+} from '@/tests/support/storageFixtures';
 
 function startApp() {
   return startSimulatedApp({ settings: FULL_SETTINGS });
@@ -20,10 +29,6 @@ async function restartWithCorruptRow(key: string) {
 async function postChatMessage(app: SimulatedApp) {
   await app.postNotification({ packageName: CHAT_PACKAGE, text: 'Hello' });
   return app.phone.getPlayingChannels();
-}
-
-async function readErrors(app: SimulatedApp) {
-  return (await app.readLog()).filter(({ type }) => type === 'error').map(({ message }) => message);
 }
 
 test('a restart restores the settings and rewrites none of them', async () => {
@@ -50,13 +55,17 @@ describe('with a corrupt record', () => {
     await app.restartProcess();
 
     expect(app.phone.state.notices.get('storageFailure')?.title).toMatch('settings were damaged');
-    expect(await readErrors(app)).toEqual([expect.stringContaining('A saved setting was damaged')]);
+    expect(await listMessages(app, 'error')).toEqual([
+      expect.stringContaining('A saved setting was damaged'),
+    ]);
   });
 
   test('the log names the app whose pattern was replaced', async () => {
     const app = await restartWithCorruptRow('state/settings/blinkPatterns/0');
 
-    expect(await readErrors(app)).toContainEqual(expect.stringContaining('the alert for Chat'));
+    expect(await listMessages(app, 'error')).toContainEqual(
+      expect.stringContaining('the alert for Chat'),
+    );
   });
 
   test('in any row but its own rule, an app still alerts', async () => {
@@ -78,6 +87,18 @@ describe('with a corrupt record', () => {
     }
   });
 });
+
+test.each(['hasCompletedOnboarding', 'salt'])(
+  'without the installation row %s, a restart still alerts',
+  async (field) => {
+    const app = await startApp();
+    expect(app.phone.state.storage.delete(`state/installation/${field}`)).toBe(true);
+
+    await app.restartProcess();
+
+    expect(await postChatMessage(app)).toEqual(['flash', 'vibration', 'sound']);
+  },
+);
 
 describe('when storage cannot be read', () => {
   async function restartUnreadable() {
@@ -137,7 +158,16 @@ describe('when storage cannot be written', () => {
     await app.advanceTime(60 * MINUTE_MS);
 
     expect(app.phone.noticeHistory.map(({ kind }) => kind)).toEqual(['storageFailure']);
-    expect(await readErrors(app)).toEqual([expect.stringContaining('could not save')]);
+    expect(await listMessages(app, 'error')).toEqual([expect.stringContaining('could not save')]);
+  });
+
+  test('a process kill after an import restores all of the earlier settings', async () => {
+    const app = await startUnwritable();
+    await importFile(app, formatBackup(DEFAULT_SETTINGS, '1.0.0', 0));
+
+    await app.restartProcess();
+
+    expect(app.getState().settings).toEqual(FULL_SETTINGS);
   });
 
   test('the next alarm stores the change and dismisses the notification', async () => {
@@ -150,6 +180,24 @@ describe('when storage cannot be written', () => {
     expect(app.getState().settings.appearance).toBe('light');
     expect(app.phone.state.notices.has('storageFailure')).toBe(false);
   });
+});
+
+test('a log of alerts that each match 200 keywords of 300 bytes can be read', async () => {
+  const text = String.fromCharCode(...Array.from({ length: 300 }, (_, index) => 0x4e00 + index));
+  const keywords = Array.from({ length: 200 }, (_, index) => text.slice(index, index + 100));
+  const app = await startSimulatedApp({
+    settings: buildSettings({ apps: [{ packageName: CHAT_PACKAGE, keywords }] }),
+  });
+  for (let index = 0; index < 50; index++) {
+    await app.postNotification({ packageName: CHAT_PACKAGE, text: `${text} ${index}` });
+  }
+
+  await app.restartProcess();
+
+  const keywordCounts = (await listEvents(app)).map(
+    ({ matchedKeywords }) => matchedKeywords.length,
+  );
+  expect(keywordCounts).toEqual(Array(50).fill(200));
 });
 
 describe('a fault at each storage write in turn', () => {
