@@ -48,6 +48,11 @@ export function isOngoingPost(post: PostedNotification): boolean {
   return post.isOngoing || post.isForegroundService;
 }
 
+export function isCallInProgress(post: PostedNotification): boolean {
+  if (isRingingPost(post)) return false;
+  return post.callType !== null || (post.category === 'call' && isOngoingPost(post));
+}
+
 /** Any other category is free text from the app, which must not reach storage. */
 export function getKnownCategory({ category }: PostedNotification): string | null {
   return category !== null && ANDROID_CATEGORIES.has(category) ? category : null;

@@ -1,12 +1,20 @@
 import {
   getKnownCategory,
+  getScoredCategory,
   HIGH_IMPORTANCE,
   isOngoingPost,
   isRingingPost,
   isStatusPost,
 } from './classifyPost';
 import type { IgnoreReason } from './ignoreReason';
-import { isRingingState, MAX_MESSAGE_ID_COUNT, type KeyState, type ShowingPost } from './keyState';
+import {
+  getRemainingRingingMs,
+  isRingingState,
+  MAX_MESSAGE_ID_COUNT,
+  MAX_RINGING_MS,
+  type KeyState,
+  type ShowingPost,
+} from './keyState';
 import { matchKeywords, type KeywordLists } from './keywords';
 import { compareMessages, type MessageComparison } from './messages';
 import type { PostedNotification } from './postedNotification';
@@ -18,6 +26,7 @@ export interface FilterInput {
   post: PostedNotification;
   previous: KeyState | undefined;
   keywordLists: KeywordLists;
+  isCriticalApp: boolean;
   /** For a group summary: a child of its group is showing. */
   hasShowingChild: boolean;
   now: number;
@@ -72,6 +81,24 @@ function isRepeatedEvent(post: PostedNotification, previous: ShowingPost, now: n
   );
 }
 
+function hasNewCriticalKeyword(matches: KeywordLists, previous: ShowingPost | null): boolean {
+  return matches.criticalKeywords.some((keyword) => !previous?.criticalKeywords.includes(keyword));
+}
+
+/** An alarm can stay insistent for hours, so its later readings must not count as reposts. */
+function isNewRinging(
+  { post, previous, now }: FilterInput,
+  { text, matches }: PostAnalysis,
+): boolean {
+  if (!previous?.post || !isRingingState(previous)) return true;
+  if (getScoredCategory(post) === 'call' || getRemainingRingingMs(previous.post, now) > 0)
+    return false;
+  if (hasNewCriticalKeyword(matches, previous.post)) return true;
+  // A running timer changes the text every second, and is no new reading.
+  const hasChangedText = previous.text !== undefined && !isSameText(text, previous.text);
+  return hasChangedText && now - previous.post.postTime >= MAX_RINGING_MS;
+}
+
 /** The filter's rows, in order of precedence. docs/alerts.md lists them. */
 function findIgnoreReason(input: FilterInput, analysis: PostAnalysis): IgnoreReason | null {
   const { post, now } = input;
@@ -79,7 +106,7 @@ function findIgnoreReason(input: FilterInput, analysis: PostAnalysis): IgnoreRea
   const previousPost = input.previous?.post ?? null;
   const previousText = input.previous?.text;
 
-  if (isRingingPost(post)) return isRingingState(input.previous) ? 'stillRinging' : null;
+  if (isRingingPost(post)) return isNewRinging(input, analysis) ? null : 'stillRinging';
   if (post.callType !== null) return 'callInProgress';
   if (isStatusPost(post)) return 'statusUpdate';
   if (post.isGroupSummary && input.hasShowingChild) return 'groupSummary';
@@ -87,14 +114,15 @@ function findIgnoreReason(input: FilterInput, analysis: PostAnalysis): IgnoreRea
     if (messages.newTexts.length > 0) return null;
     return messages.hasNewReply ? 'ownReply' : 'noNewMessage';
   }
-  if (matches.criticalKeywords.some((word) => !previousPost?.criticalKeywords.includes(word))) {
-    return null;
-  }
+  if (hasNewCriticalKeyword(matches, previousPost)) return null;
   if (isOngoingPost(post)) return hasBecomeProminent(post, previousPost) ? null : 'ongoing';
   if (previousPost === null) return null;
   if (post.isOnlyAlertOnce || isEmptyText(text)) return 'silentUpdate';
-  // Text that was lost in a restart counts as changed: a second alert is better than none.
-  if (!previousText || !isSameText(text, previousText)) return null;
+  if (!previousText) {
+    // A restart lost the text. For a critical app, a second alert is better than none.
+    return input.isCriticalApp || post.whenTime !== previousPost.whenTime ? null : 'repost';
+  }
+  if (!isSameText(text, previousText)) return null;
   return isRepeatedEvent(post, previousPost, now) ? null : 'repost';
 }
 
@@ -106,6 +134,7 @@ function createNextState(
   const previousPost = previous?.post ?? null;
   const isRinging = isRingingPost(post);
   const wasRinging = isRingingState(previous);
+  const continuedPost = ignoreReason === null ? null : previousPost;
   // Later updates are compared with the last post that could have alerted.
   const keptPost = ignoreReason === 'silentUpdate' ? previousPost : null;
   const olderMessageIds = previous?.messageIds.filter((id) => !messages.messageIds.includes(id));
@@ -122,7 +151,7 @@ function createNextState(
       criticalKeywords:
         previousPost && isEmptyText(text) ? previousPost.criticalKeywords : allCriticalKeywords,
       lastEventAt: ignoreReason === null ? now : (previousPost?.lastEventAt ?? null),
-      ringingSince: isRinging ? (previousPost?.ringingSince ?? now) : null,
+      ringingSince: isRinging ? (continuedPost?.ringingSince ?? now) : null,
       pendingUrgency: isRinging === wasRinging ? (previousPost?.pendingUrgency ?? null) : null,
     },
   };

@@ -62,8 +62,15 @@ export function getRemainingRingingMs({ ringingSince }: ShowingPost, now: number
   return Math.min(MAX_RINGING_MS, Math.max(0, ringingSince + MAX_RINGING_MS - now));
 }
 
-export function hasOutlastedRinging({ post }: KeyState, now: number): boolean {
-  return post !== null && post.ringingSince !== null && getRemainingRingingMs(post, now) === 0;
+/**
+ * Dialers reuse one key, and a replay does not show whether a call ended in between. A changed
+ * `whenTime` is taken for a new call, unless resuming the known call's alert covers it anyway.
+ */
+export function isLaterRinging(previous: ShowingPost, whenTime: number, now: number): boolean {
+  if (previous.ringingSince === null) return false;
+  const remainingMs = getRemainingRingingMs(previous, now);
+  if (whenTime === previous.whenTime) return remainingMs === 0;
+  return previous.pendingUrgency === null || remainingMs < MAX_RINGING_MS / 2;
 }
 
 export function withPostChanges(state: KeyState, changes: Partial<ShowingPost>): KeyState {

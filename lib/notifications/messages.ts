@@ -27,6 +27,9 @@ export function compareMessages(
       comparison.hasNewReply ||= isUnseen;
     } else if (isUnseen) {
       comparison.newTexts.push(text);
+    } else {
+      // An own message above a known one is history that the app added, not a reply.
+      comparison.hasNewReply = false;
     }
   }
   return comparison;

@@ -41,6 +41,7 @@ export const alerts = {
     failed: '{{channel}} failed to play',
   },
   substituted: '{{played}} instead, because nothing else could play',
+  notResumed: 'An alert never played: Beckon was stopped, and came back during quiet time',
   flashInterrupted: 'A flash was interrupted when Beckon was stopped',
   queueOverflowed_one: 'Too many notifications came at once, and {{count}} update was dropped',
   queueOverflowed_other: 'Too many notifications came at once, and {{count}} updates were dropped',

@@ -1,10 +1,6 @@
 import { needsChildWait } from '@/lib/notifications/filterPost';
 import { hashText } from '@/lib/notifications/hashText';
-import {
-  hasOutlastedRinging,
-  isExpiredKeyState,
-  withPostChanges,
-} from '@/lib/notifications/keyState';
+import { isLaterRinging, isExpiredKeyState, withPostChanges } from '@/lib/notifications/keyState';
 import type { PostedNotification } from '@/lib/notifications/postedNotification';
 import type { CancelTimer } from '@/ports/clock';
 import type { DeviceEvent } from '@/ports/deviceEvent';
@@ -97,14 +93,13 @@ export function createAlertEngine(
     if (state?.post?.postTime === post.postTime || post.postTime < appRule.createdAt) {
       posts.seedPost(rulePost);
     } else {
-      // Dialers reuse one key. Ringing that outlasts the limit unobserved is a new call.
-      if (state && hasOutlastedRinging(state, ports.clock.getTime())) {
+      if (state?.post && isLaterRinging(state.post, post.whenTime, ports.clock.getTime())) {
         const changes = { ringingSince: null, pendingUrgency: null };
         keyStates.setState(rulePost, withPostChanges(state, changes));
       }
       receivePost(rulePost);
     }
-    pendingAlerts.resumeAlert(rulePost, appRule);
+    pendingAlerts.resumeAlert(rulePost, appRule, post.isBlockedByDnd);
   }
 
   function receiveReplay(notifications: PostedNotification[]): void {
@@ -134,6 +129,7 @@ export function createAlertEngine(
   function stopAlerts(): void {
     playback.removeAlerts(() => true);
     reminders.endAllReminders();
+    pendingAlerts.clearMarks();
   }
 
   function handleEvent(event: DeviceEvent): void {

@@ -6,6 +6,7 @@ import type { Playback } from '@/services/playback/playback';
 import type { ServiceDependencies } from '@/services/service';
 import { selectEffectiveRoutingRule } from '@/store/ruleSelectors';
 import { createAppAlert } from './appAlert';
+import { isHeldNow } from './isHeldNow';
 import type { KeyAddress, KeyStateStore } from './keyStateStore';
 import type { AlertSchedule } from './router';
 
@@ -17,11 +18,13 @@ export interface PendingAlerts {
   /** Call after the key's alert was handed to playback and its state was set. */
   trackAlert(address: KeyAddress, urgency: Urgency): void;
   /** Plays the key's marked alert, unless this process is already playing it. */
-  resumeAlert(address: KeyAddress, appRule: AppRule): void;
+  resumeAlert(address: KeyAddress, appRule: AppRule, isBlockedByDnd: boolean): void;
+  /** Also clears the marks of an earlier process that no replay has resumed yet. */
+  clearMarks(): void;
 }
 
 export function createPendingAlerts(
-  { store, ports: { clock } }: ServiceDependencies,
+  { store, t, log, ports: { clock } }: ServiceDependencies,
   playback: Playback,
   schedule: AlertSchedule,
   keyStates: KeyStateStore,
@@ -48,7 +51,7 @@ export function createPendingAlerts(
     setMark(address, isPending(address.keyHash) ? urgency : null);
   }
 
-  function resumeAlert(address: KeyAddress, appRule: AppRule): void {
+  function resumeAlert(address: KeyAddress, appRule: AppRule, isBlockedByDnd: boolean): void {
     const { keyHash } = address;
     const post = keyStates.getState(address)?.post;
     if (!post?.pendingUrgency || trackedAddresses.has(keyHash)) return;
@@ -58,7 +61,10 @@ export function createPendingAlerts(
     const isRinging = post.ringingSince !== null;
     const ringingMs = getRemainingRingingMs(post, clock.getTime());
     const urgency = post.pendingUrgency;
-    if (routingRule && (!isRinging || ringingMs > 0)) {
+    if (!isRinging && isHeldNow({ appRule, urgency, isBlockedByDnd }, state, schedule)) {
+      const { packageName: appPackage, label: appLabel } = appRule;
+      log.append({ type: 'error', appPackage, appLabel, message: t('alerts.notResumed') });
+    } else if (routingRule && (!isRinging || ringingMs > 0)) {
       const ringsUntil = isRinging ? clock.getMonotonicTime() + ringingMs : undefined;
       const { settings } = state;
       playback.playAlert(
@@ -68,11 +74,15 @@ export function createPendingAlerts(
     trackAlert(address, urgency);
   }
 
+  function clearMarks(): void {
+    for (const [address] of keyStates.listStates()) setMark(address, null);
+  }
+
   playback.addChangeListener(() => {
     for (const address of trackedAddresses.values()) {
       if (!isPending(address.keyHash)) setMark(address, null);
     }
   });
 
-  return { trackAlert, resumeAlert };
+  return { trackAlert, resumeAlert, clearMarks };
 }

@@ -1,4 +1,4 @@
-import { isOngoingPost, isRingingPost } from '@/lib/notifications/classifyPost';
+import { isCallInProgress, isRingingPost } from '@/lib/notifications/classifyPost';
 import { filterPost, seedKeyState, type FilterInput } from '@/lib/notifications/filterPost';
 import { isRingingState, toRemovedKeyState } from '@/lib/notifications/keyState';
 import type { PostedNotification } from '@/lib/notifications/postedNotification';
@@ -48,6 +48,7 @@ export function createPostHandler(
       post,
       previous: keyStates.getState(rulePost),
       keywordLists: appRule,
+      isCriticalApp: appRule.isCritical,
       hasShowingChild: post.isGroupSummary && keyStates.hasShowingChild(appRule.id, post.groupKey),
       now: clock.getTime(),
     };
@@ -61,16 +62,15 @@ export function createPostHandler(
     const { post, appRuleId, keyHash } = rulePost;
     const input = createFilterInput(rulePost);
     const { ignoreReason, matches, hasNewReply, state } = filterPost(input);
-    const isRinging = isRingingPost(post);
-    const hasStoppedRinging = isRingingState(input.previous) && !isRinging;
+    const hasStoppedRinging = isRingingState(input.previous) && !isRingingPost(post);
     if (hasStoppedRinging) endRinging(keyHash);
 
     const event = ignoreReason === null ? router.routeEvent({ ...rulePost, matches }) : null;
     keyStates.setState(rulePost, state);
 
-    const isCallInProgress = !isRinging && (post.callType !== null || isOngoingPost(post));
-    if (event || !isCallInProgress) reminders.inheritReminder(rulePost, event !== null);
-    if (hasNewReply || (hasStoppedRinging && isCallInProgress)) reminders.endReminder(keyHash);
+    const isInCall = isCallInProgress(post);
+    if (event || !isInCall) reminders.inheritReminder(rulePost, event !== null);
+    if (hasNewReply || (hasStoppedRinging && isInCall)) reminders.endReminder(keyHash);
     if (event?.action === 'fired') {
       const { contextId, urgency } = event;
       pendingAlerts.trackAlert(rulePost, urgency);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { hasChannelOn, isCriticalAlert } from '@/lib/routing/decideAction';
-import type { AppRule, ReminderSettings } from '@/lib/routing/schema';
+import { hasChannelOn } from '@/lib/routing/decideAction';
+import type { ReminderSettings } from '@/lib/routing/schema';
 import { MINUTE_MS } from '@/lib/schedule/interval';
 import { idSchema } from '@/lib/settings/fieldSchemas';
 import { isLessUrgent, urgencySchema } from '@/lib/urgency/urgency';
@@ -9,6 +9,7 @@ import type { ServiceDependencies } from '@/services/service';
 import { remindersChanged } from '@/store/playback';
 import { selectAppRulesById, selectEffectiveRoutingRule } from '@/store/ruleSelectors';
 import { createAppAlert } from './appAlert';
+import { isHeldNow } from './isHeldNow';
 import type { KeyAddress } from './keyStateStore';
 import type { AlertSchedule } from './router';
 
@@ -82,13 +83,6 @@ export function createReminders(
     publishReminders();
   }
 
-  function isHeld({ urgency, isAllowedByDnd }: Reminder, appRule: AppRule): boolean {
-    if (isCriticalAlert({ urgency, isCriticalApp: appRule.isCritical })) return false;
-    const { settings, device } = store.getState();
-    const isBlockedByDnd = settings.respectsDnd && device.isDndOn && !isAllowedByDnd;
-    return isBlockedByDnd || schedule.getCurrentSchedule().quietReason !== null;
-  }
-
   /** Returns false when the repetition is skipped, and so not counted. */
   function playRepetition(keyHash: string, reminder: Reminder, total: number): boolean {
     const state = store.getState();
@@ -97,9 +91,11 @@ export function createReminders(
     const routingRule = selectEffectiveRoutingRule(state, reminder.appRuleId, contextId);
     if (!appRule || !routingRule || !hasChannelOn(routingRule)) return false;
     const isStillPlaying = playback.listKeyAlerts(keyHash).length > 0;
-    if (isStillPlaying || isHeld(reminder, appRule)) return false;
-    const { settings } = state;
     const { urgency, playedCount } = reminder;
+    const isBlockedByDnd = state.device.isDndOn && !reminder.isAllowedByDnd;
+    const isHeld = isHeldNow({ appRule, urgency, isBlockedByDnd }, state, schedule);
+    if (isStillPlaying || isHeld) return false;
+    const { settings } = state;
     playback.playAlert(createAppAlert({ appRule, routingRule, settings, keyHash, urgency }));
     const message = t('alerts.reminder', { number: playedCount + 1, total });
     log.append({
@@ -173,7 +169,8 @@ export function createReminders(
         released.find((item) => item.keyHash === keyHash) ??
         released.find((item) => isEvent && item.reminder.appRuleId === appRuleId);
       if (!inherited) return;
-      released = released.filter((item) => item !== inherited);
+      // It stays available to its own key, whose repost may come after another chat's post.
+      released = released.filter((item) => item.keyHash !== keyHash);
       saveReminder(keyHash, inherited.reminder);
     },
 

@@ -16,7 +16,7 @@ const OVERDUE_GRACE_MS = 3000;
 interface ActiveRequest {
   entry: Entry;
   requestId: string;
-  overdueAt: number;
+  endsAt: number;
 }
 
 /** The queue of one channel. It plays one pattern at a time. */
@@ -39,7 +39,7 @@ export function isChannelUnavailable(outcome: PlaybackOutcome): boolean {
 
 export function createChannelQueue(
   { ports: { device, clock }, tasks }: ServiceDependencies,
-  onGapElapsed: () => void,
+  onTimerElapsed: () => void,
 ): ChannelQueue {
   const requestIdPrefix = nanoid(8);
   const waiting = createWaitingList();
@@ -69,7 +69,7 @@ export function createChannelQueue(
     isRepetitionNext = !isRepetition;
     requestCount += 1;
     const requestId = `${requestIdPrefix}-${requestCount}`;
-    active = { entry, requestId, overdueAt: now + delayMs + durationMs + OVERDUE_GRACE_MS };
+    active = { entry, requestId, endsAt: now + delayMs + durationMs };
     device.startPlayback({ requestId, delayMs, pattern: { ...entry.pattern, durationMs } });
   }
 
@@ -86,7 +86,7 @@ export function createChannelQueue(
       cancelGapTimer = tasks.startTimer(() => {
         availableAt = 0;
         startNextEntry();
-        onGapElapsed();
+        onTimerElapsed();
       }, availableAt - now);
       return;
     }
@@ -112,8 +112,20 @@ export function createChannelQueue(
     waiting.requeueOnce(entry);
   }
 
+  /** Makes room for a new repeating entry, which does not pre-empt its equals. */
+  function limitRequest(request: ActiveRequest, waitingEntry: Entry): void {
+    if (request.endsAt - clock.getMonotonicTime() <= MAX_SHARED_DURATION_MS) return;
+    tasks.startTimer(() => {
+      if (active !== request || !repeating.includes(waitingEntry)) return;
+      stopRequest(request);
+      startGap(request.entry);
+      startNextEntry();
+      onTimerElapsed();
+    }, MAX_SHARED_DURATION_MS);
+  }
+
   function expireOverdueRequest(): void {
-    if (!active || clock.getMonotonicTime() < active.overdueAt) return;
+    if (!active || clock.getMonotonicTime() < active.endsAt + OVERDUE_GRACE_MS) return;
     stopRequest(active);
     startNextEntry();
   }
@@ -133,6 +145,7 @@ export function createChannelQueue(
       }
       if (isRepeating) {
         isRepetitionNext = waiting.getTopPriority() <= alert.priority;
+        if (active?.entry.alert.priority === alert.priority) limitRequest(active, entry);
       } else {
         waiting.add(entry);
       }
@@ -160,7 +173,9 @@ export function createChannelQueue(
     },
 
     getExpiryTime: () =>
-      active && (repeating.length > 0 || !waiting.isEmpty()) ? active.overdueAt : null,
+      active && (repeating.length > 0 || !waiting.isEmpty())
+        ? active.endsAt + OVERDUE_GRACE_MS
+        : null,
 
     getPlayingAlert: () => active?.entry.alert ?? null,
 

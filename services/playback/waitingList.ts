@@ -5,6 +5,8 @@ export interface Entry {
   alert: Alert;
   pattern: ChannelPattern;
   wasPreempted: boolean;
+  /** The source's next-best entry. It takes over if this one is removed before it has played. */
+  standby?: Entry;
 }
 
 /** One channel's one-shot entries: by priority, then in order of arrival, and one per source. */
@@ -23,38 +25,48 @@ export interface WaitingList {
 export function createWaitingList(): WaitingList {
   let entries: Entry[] = [];
 
-  function findSourceEntry({ alert }: Entry): Entry | undefined {
-    return entries.find((entry) => entry.alert.sourceId === alert.sourceId);
-  }
-
-  function insertBefore(entry: Entry, predicate: (priority: number) => boolean): void {
-    const index = entries.findIndex(({ alert }) => predicate(alert.priority));
+  /** `isAhead` puts the entry before those of equal priority, in place of after them. */
+  function insertEntry(entry: Entry, isAhead: boolean): void {
+    const { priority } = entry.alert;
+    const index = entries.findIndex(
+      ({ alert }) => alert.priority < priority || (isAhead && alert.priority === priority),
+    );
     entries.splice(index === -1 ? entries.length : index, 0, entry);
   }
 
-  return {
-    add(entry) {
-      const { priority } = entry.alert;
-      const existing = findSourceEntry(entry);
-      if (existing && existing.alert.priority > priority) return;
-      if (existing?.alert.priority === priority) {
-        entries[entries.indexOf(existing)] = entry;
-        return;
-      }
-      entries = entries.filter((other) => other !== existing);
-      insertBefore(entry, (other) => other < priority);
-    },
+  function addEntry(entry: Entry, isAhead: boolean): void {
+    const existing = entries.find(({ alert }) => alert.sourceId === entry.alert.sourceId);
+    if (!existing) return insertEntry(entry, isAhead);
+    const difference = entry.alert.priority - existing.alert.priority;
+    if (difference < 0 || (difference === 0 && isAhead)) {
+      existing.standby = entry;
+      return;
+    }
+    const replacement = { ...entry, standby: { ...existing, standby: undefined } };
+    if (difference === 0) {
+      entries[entries.indexOf(existing)] = replacement;
+      return;
+    }
+    entries = entries.filter((other) => other !== existing);
+    insertEntry(replacement, isAhead);
+  }
 
-    requeueOnce(entry) {
-      const { priority } = entry.alert;
-      const existing = findSourceEntry(entry);
-      if (entry.wasPreempted || (existing && existing.alert.priority >= priority)) return;
-      entries = entries.filter((other) => other !== existing);
-      insertBefore({ ...entry, wasPreempted: true }, (other) => other <= priority);
+  return {
+    add: (entry) => addEntry(entry, false),
+
+    requeueOnce({ alert, pattern, wasPreempted }) {
+      if (!wasPreempted) addEntry({ alert, pattern, wasPreempted: true }, true);
     },
 
     remove(predicate) {
-      entries = entries.filter(({ alert }) => !predicate(alert));
+      const removedEntries = entries.filter(({ alert }) => predicate(alert));
+      for (const entry of entries) {
+        if (entry.standby && predicate(entry.standby.alert)) entry.standby = undefined;
+      }
+      entries = entries.filter((entry) => !removedEntries.includes(entry));
+      for (const { standby } of removedEntries) {
+        if (standby) insertEntry(standby, false);
+      }
     },
 
     takeFirst: () => entries.shift(),

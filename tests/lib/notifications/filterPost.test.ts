@@ -4,10 +4,10 @@ import { MAX_MESSAGE_ID_COUNT, toStoredKeyState } from '@/lib/notifications/keyS
 
 const keywordLists = { keywords: ['outage'], criticalKeywords: ['fire'], muteKeywords: [] };
 
-function runFilter(fields, previous, now) {
+function runFilter(fields, previous, now, isCriticalApp = false) {
   const showing = buildNotification({ packageName: 'app', whenTime: 1, ...fields }, 'key', now);
   const post = toPostedNotification(showing, false);
-  return filterPost({ post, previous, keywordLists, hasShowingChild: false, now });
+  return filterPost({ post, previous, keywordLists, isCriticalApp, hasShowingChild: false, now });
 }
 
 /** Filters the posts of one key, 10 s apart, and returns the last result. */
@@ -111,11 +111,20 @@ test('a line that an earlier post listed does not match again', () => {
   expect(result.matches.keywords).toEqual([]);
 });
 
-test('an update counts as changed when a restart has lost the earlier text', () => {
-  const previous = toStoredKeyState(filterSequence({ text: 'One' }).state);
+test.each([
+  ['is an event if its time changed', 2, false, null],
+  ['is a repost if its time is unchanged', 1, false, 'repost'],
+  ['is always an event for a critical app', 1, true, null],
+])(
+  'an update whose earlier text was lost in a restart %s',
+  (_name, whenTime, isCriticalApp, expected) => {
+    const previous = toStoredKeyState(filterSequence({ text: 'One' }).state);
 
-  expect(runFilter({ text: 'Two' }, previous, 20000).ignoreReason).toBeNull();
-});
+    const result = runFilter({ text: 'One', whenTime }, previous, 20000, isCriticalApp);
+
+    expect(result.ignoreReason).toBe(expected);
+  },
+);
 
 test('a long chat keeps a bounded number of message ids', () => {
   const posts = Array.from({ length: 200 }, (_item, index) => ({

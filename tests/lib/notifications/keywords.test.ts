@@ -25,6 +25,8 @@ describe('matchKeywords', () => {
     ['긴급', '아주 긴급한 일'],
     ['عاجل', 'خبر عاجل'],
     ['istanbul', 'İstanbul'],
+    ['yangın', 'YANGIN'],
+    ["can't", 'I can’t breathe'],
   ])('finds "%s" in "%s"', (keyword, text) => {
     expect(isMatch(keyword, text)).toBe(true);
   });

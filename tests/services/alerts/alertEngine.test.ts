@@ -304,6 +304,43 @@ describe('a call across a restart', () => {
     expect(isKeyActive(app, 'call')).toBe(false);
   });
 
+  test('does not resume when Stop arrives before the replay', async () => {
+    const app = await startRingingCall();
+    app.phone.disconnectListener({ isRecoveryFailing: true });
+    await app.restartProcess();
+    app.phone.pressStop();
+
+    app.phone.connectListener();
+    await app.settle();
+
+    expect(isKeyActive(app, 'call')).toBe(false);
+  });
+
+  test('stays one event when it is reposted unobserved', async () => {
+    const app = await startRingingCall();
+    app.phone.disconnectListener({ isRecoveryFailing: true });
+    app.phone.postNotification(INCOMING_CALL);
+
+    app.phone.connectListener();
+    await app.settle();
+
+    expect(await listActions(app)).toEqual(['fired']);
+  });
+
+  test('rings for a repeat caller whose first call on the key was held', async () => {
+    const app = await startWithApps([{ packageName: VOIP }]);
+    app.phone.setDnd(true);
+    await app.postNotification(INCOMING_CALL);
+    app.phone.disconnectListener({ isRecoveryFailing: true });
+    await app.advanceTime(30000);
+    app.phone.postNotification({ ...INCOMING_CALL, isAllowedByDnd: true });
+
+    app.phone.connectListener();
+    await app.settle();
+
+    expect(await listActions(app)).toEqual(['held', 'fired']);
+  });
+
   test('is a new event when a later call reuses the key unobserved', async () => {
     const app = await startRingingCall();
     app.phone.disconnectListener({ isRecoveryFailing: true });
@@ -314,6 +351,44 @@ describe('a call across a restart', () => {
     await app.settle();
 
     expect(await listActions(app)).toEqual(['fired', 'fired']);
+  });
+});
+
+describe('an update of a ringing key', () => {
+  const alarm = { key: 'alarm', packageName: PAGER, isInsistent: true, text: 'High 250' };
+
+  test.each([
+    ['new text hours later alerts again', 'Low 45', ['fired', 'fired']],
+    ['the same text hours later is ignored', 'High 250', ['fired']],
+  ])('with %s', async (_name, text, expectedActions) => {
+    const app = await startWithApps([{ packageName: PAGER }]);
+    await app.postNotification(alarm);
+    await app.advanceTime(8 * HOUR_MS);
+
+    await app.postNotification({ ...alarm, text });
+
+    expect(await listActions(app)).toEqual(expectedActions);
+  });
+
+  test('with a running timer in its text never rings again', async () => {
+    const app = await startWithApps([{ packageName: PAGER }]);
+
+    for (let second = 0; second < 300; second += 10) {
+      await app.postNotification({ ...alarm, text: `Ringing for ${second} s` });
+      await app.advanceTime(10000);
+    }
+
+    expect(await listActions(app)).toEqual(['fired']);
+  });
+
+  test('that is a call stays one event past the ringing limit', async () => {
+    const app = await startWithApps([{ packageName: VOIP }]);
+    await app.postNotification(INCOMING_CALL);
+    await app.advanceTime(130000);
+
+    await app.postNotification({ ...INCOMING_CALL, title: 'Mum' });
+
+    expect(await listActions(app)).toEqual(['fired']);
   });
 });
 

@@ -66,6 +66,33 @@ describe('queueing', () => {
     ]);
   });
 
+  test('a replaced entry plays when its replacement is dismissed', async () => {
+    const app = await startWithLongFlashes();
+    await postText(app, 'chat', CHAT);
+    await postText(app, 'older', MAIL);
+    await postText(app, 'newer', MAIL);
+
+    app.phone.removeNotification('newer', { isByUser: true });
+    await app.advanceTime(11000);
+
+    expect(isKeyFlashing(app, 'older')).toBe(true);
+  });
+
+  test('a waiting alert is logged, not played, when the restart falls in Do Not Disturb', async () => {
+    const app = await startWithLongFlashes();
+    await postText(app, 'chat', CHAT);
+    await postText(app, 'mail', MAIL);
+    app.phone.killProcess();
+    app.phone.setDnd(true);
+
+    await app.restartProcess();
+
+    expect(app.phone.getPlayingChannels()).toEqual([]);
+    expect(await listMessages(app, 'error')).toContainEqual(
+      expect.stringContaining('never played'),
+    );
+  });
+
   test('a critical alert waits behind another critical one', async () => {
     const app = await startWithLongFlashes();
     await postText(app, 'pager', PAGER);
@@ -188,11 +215,27 @@ describe('ringing', () => {
     await app.postNotification(INCOMING_CALL);
     await app.postNotification({ ...INCOMING_CALL, key: 'second', packageName: CHAT });
 
-    await app.advanceTime(11000);
+    await app.advanceTime(5000);
     const isSecondFlashing = isKeyFlashing(app, 'second');
     await app.advanceTime(5000);
 
     expect([isSecondFlashing, isKeyFlashing(app, 'call')]).toEqual([true, true]);
+  });
+
+  test.each([
+    ['takes over from a critical pattern within 5 s if it is critical too', true, true],
+    ['waits for a critical pattern if it is not critical', false, false],
+  ])('%s', async (_name, isCritical, expected) => {
+    const app = await startWithApps([
+      { packageName: PAGER, ...LONG_FLASH, isCritical: true },
+      { packageName: VOIP, ...LONG_FLASH, isCritical },
+    ]);
+    await postText(app, 'pager', PAGER);
+
+    await app.postNotification(INCOMING_CALL);
+    await app.advanceTime(5000);
+
+    expect(isKeyFlashing(app, 'call')).toBe(expected);
   });
 
   test('plays once when the app has repeating switched off', async () => {

@@ -144,6 +144,36 @@ test.each(['call', 'another key'])(
   },
 );
 
+test('an alarm that stops ringing and stays ongoing keeps its reminder', async () => {
+  const app = await startWithApps([{ packageName: CHAT, routing }]);
+  const alarm = { key: 'alarm', packageName: CHAT, category: 'alarm', isOngoing: true };
+  await app.postNotification({ ...alarm, isInsistent: true });
+
+  await app.postNotification(alarm);
+
+  expect(await listReminderMinutes(app)).toEqual([2, 4, 6]);
+});
+
+test('a reposted chat keeps its reminder when another chat is posted first', async () => {
+  const app = await startWithUnseenChat();
+  app.phone.removeNotification('chat');
+  await app.postNotification({ ...chatPost, key: 'other' });
+  await app.postNotification(chatPost);
+
+  app.phone.removeNotification('other', { isByUser: true });
+
+  expect(await listReminderMinutes(app)).toEqual([2, 4, 6]);
+});
+
+test('an earlier own message that the app adds as history is not a reply', async () => {
+  const app = await startWithUnseenChat();
+  const ownMessage = { timestamp: 2, text: 'Hi', isFromUser: true };
+
+  await app.postNotification({ ...chatPost, messages: [ownMessage, message] });
+
+  expect(await listReminderMinutes(app)).toEqual([2, 4, 6]);
+});
+
 test('repetitions during quiet hours are skipped and not counted', async () => {
   const app = await startWithUnseenChat({ quietHours: buildDailyQuietHours('12:03', '12:09') });
 
