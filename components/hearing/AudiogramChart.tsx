@@ -1,14 +1,13 @@
-import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { Panel, Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { BAND_FREQUENCIES_HZ } from '@/lib/hearing/bands';
-import { findBestBand, findThreshold } from '@/lib/hearing/bestBand';
+import { findBestBand, listEarThresholds } from '@/lib/hearing/bestBand';
 import {
   EARS,
   TEST_FREQUENCIES_HZ,
@@ -16,6 +15,8 @@ import {
   type Ear,
   type Threshold,
 } from '@/lib/hearing/schema';
+import { describeAudiogram } from './describeAudiogram';
+import { EarLabel, EarMarker } from './EarMarker';
 
 const VIEW_BOX = { width: 300, height: 236 };
 const PLOT = { left: 32, top: 26, height: 190, firstX: 52, octaveWidth: 45 };
@@ -33,10 +34,6 @@ function getY(dbHL: Threshold['dbHL']): number {
   return PLOT.top + ((level - min) / (max - min)) * PLOT.height;
 }
 
-function listEarThresholds(thresholds: Threshold[], ear: Ear): Threshold[] {
-  return TEST_FREQUENCIES_HZ.flatMap((hz) => findThreshold(thresholds, ear, hz) ?? []);
-}
-
 /** The line is not drawn to or across a frequency with no response. */
 function buildLinePath(points: Threshold[]): string {
   const commands = points.map(({ hz, dbHL }, index) => {
@@ -47,47 +44,6 @@ function buildLinePath(points: Threshold[]): string {
   return commands.join('');
 }
 
-function describeAudiogram(t: TFunction, thresholds: Threshold[]): string {
-  const sentences = EARS.flatMap((ear) => {
-    const points = listEarThresholds(thresholds, ear).map(({ hz, dbHL }) => {
-      const level =
-        dbHL === 'noResponse'
-          ? t('hearing.audiogram.noResponse')
-          : t('hearing.audiogram.level', { value: dbHL });
-      return t('hearing.audiogram.chartPoint', { level, hz });
-    });
-    if (points.length === 0) return [];
-    return t('hearing.audiogram.chartEar', {
-      ear: t(`hearing.ears.${ear}`),
-      points: points.join(', '),
-    });
-  });
-  return sentences.join(' ') || t('hearing.audiogram.chartEmpty');
-}
-
-const NO_RESPONSE_ARROWS = { right: 'M-4 4L-12 12m0 -5v5h5', left: 'M5 5L12 12m0 -5v5h-5' };
-
-/** A red O for the right ear and a blue X for the left, centred on the origin. */
-function Marker({ ear, hasArrow = false }: { ear: Ear; hasArrow?: boolean }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <G
-      stroke={colors[`${ear}Ear`]}
-      strokeWidth={1.8}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      fill="none"
-    >
-      {ear === 'right' ? (
-        <Circle r={5.5} fill={colors.card} />
-      ) : (
-        <Path d="M-4.5 -4.5l9 9m0 -9l-9 9" />
-      )}
-      {hasArrow && <Path d={NO_RESPONSE_ARROWS[ear]} />}
-    </G>
-  );
-}
-
 function EarSeries({ ear, thresholds }: { ear: Ear; thresholds: Threshold[] }): ReactNode {
   const { colors } = useTheme();
   const points = listEarThresholds(thresholds, ear);
@@ -96,14 +52,15 @@ function EarSeries({ ear, thresholds }: { ear: Ear; thresholds: Threshold[] }): 
       <Path d={buildLinePath(points)} stroke={colors[`${ear}Ear`]} strokeWidth={1.8} fill="none" />
       {points.map(({ hz, dbHL }) => (
         <G key={hz} transform={`translate(${getX(hz)} ${getY(dbHL)})`}>
-          <Marker ear={ear} hasArrow={dbHL === 'noResponse'} />
+          <EarMarker ear={ear} hasArrow={dbHL === 'noResponse'} />
         </G>
       ))}
     </G>
   );
 }
 
-function Grid(): ReactNode {
+// The chart renders on each keystroke of audiogram entry, and most of its SVG nodes are here.
+const Grid = memo(function Grid(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const labelProps = {
@@ -134,19 +91,7 @@ function Grid(): ReactNode {
       ))}
     </G>
   );
-}
-
-export function EarLabel({ ear }: { ear: Ear }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.earLabel}>
-      <Svg width={14} height={14} viewBox="-7 -7 14 14">
-        <Marker ear={ear} />
-      </Svg>
-      <Text variant="secondary">{t(`hearing.ears.${ear}`)}</Text>
-    </View>
-  );
-}
+});
 
 export function AudiogramChart({ thresholds }: { thresholds: Threshold[] }): ReactNode {
   const { t } = useTranslation();
@@ -201,5 +146,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.lg,
   },
-  earLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

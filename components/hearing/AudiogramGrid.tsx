@@ -7,7 +7,7 @@ import { RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { NO_RESPONSE_TEXT, type AudiogramCell } from '@/lib/hearing/audiogramForm';
 import { EARS, TEST_FREQUENCIES_HZ, THRESHOLD_RANGE } from '@/lib/hearing/schema';
-import { EarLabel } from './AudiogramChart';
+import { EarLabel } from './EarMarker';
 
 function describeCell(t: TFunction, { ear, hz }: AudiogramCell): string {
   return t('hearing.audiogram.cell', { ear: t(`hearing.ears.${ear}`), hz });

@@ -1,5 +1,4 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Footnote, goBack, Screen, showToast, Text } from '@/components/ui';
@@ -81,7 +80,8 @@ function AudiogramEditor(): ReactNode {
 
 export function AudiogramScreen(): ReactNode {
   const { t } = useTranslation();
-  if (!usePremiumGate('audiogram').isLocked) return <AudiogramEditor />;
+  const { isLocked, openPremium } = usePremiumGate('audiogram');
+  if (!isLocked) return <AudiogramEditor />;
   return (
     <Screen title={t('hearing.audiogram.title')}>
       <EmptyState
@@ -90,7 +90,7 @@ export function AudiogramScreen(): ReactNode {
         message={t('hearing.audiogram.lockedMessage')}
         action={{
           label: t('hearing.audiogram.lockedAction'),
-          onPress: () => router.navigate('/premium?feature=audiogram'),
+          onPress: openPremium,
         }}
       />
     </Screen>

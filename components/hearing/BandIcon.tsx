@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { SIZES } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,7 +9,7 @@ const SIZE = SIZES.iconTile;
 const PADDING = 6;
 
 /** A wave with one more cycle for each higher band. */
-export function BandIcon({ band }: { band: Band }): ReactNode {
+export const BandIcon = memo(function BandIcon({ band }: { band: Band }): ReactNode {
   const { foreground, background } = useTheme().colors.tones.sound;
   const cycleCount = BANDS.indexOf(band) + 1;
   const path = buildWavePath({
@@ -31,4 +31,4 @@ export function BandIcon({ band }: { band: Band }): ReactNode {
       />
     </Svg>
   );
-}
+});

@@ -90,7 +90,7 @@ export function CheckPresentations({
       }
     >
       <CheckProgress finishedCount={calibration.results.length} />
-      <View style={styles.stage}>
+      <View style={styles.status}>
         <ToneIndicator phase={phase} />
         {/* TalkBack stays silent around a tone, since its speech would mask it. */}
         <View accessible aria-live={isInterrupted ? 'polite' : 'off'} style={styles.texts}>
@@ -104,9 +104,12 @@ export function CheckPresentations({
       </View>
       {!isInterrupted && (
         <View style={styles.controls}>
-          {hasAnswers && (
-            <PillButton icon="arrow-undo" label={t('hearing.check.undo')} onPress={undoAnswer} />
-          )}
+          <PillButton
+            icon="arrow-undo"
+            label={t('hearing.check.undo')}
+            isDisabled={!hasAnswers}
+            onPress={undoAnswer}
+          />
           <PillButton icon="refresh" label={t('hearing.check.replay')} onPress={replayTone} />
         </View>
       )}
@@ -119,7 +122,7 @@ const styles = StyleSheet.create({
   steps: { flexDirection: 'row', gap: 6 },
   step: { flex: 1, height: 6, borderRadius: RADIUS.full },
   currentStep: { opacity: 0.45 },
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  status: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   texts: { gap: SPACING.xs, maxWidth: 320 },
   centered: { textAlign: 'center' },
   controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.lg },

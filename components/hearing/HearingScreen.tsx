@@ -1,55 +1,19 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Button,
-  Card,
-  ListRow,
-  Notice,
-  OverflowMenu,
-  Screen,
-  SegmentedControl,
-  showToast,
-} from '@/components/ui';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { Badge, Button, Card, ListRow, Notice, Screen, SegmentedControl } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { HearingProfile } from '@/lib/hearing/schema';
-import { settingsActions } from '@/store/settings';
+import { DeleteResultsMenu } from './DeleteResultsMenu';
 import { HearingIntro } from './HearingIntro';
 import { HearingResult } from './HearingResult';
 import { MedicalNotice } from './MedicalNotice';
 import { useApplyBand } from './useApplyBand';
 
 const SOURCES: HearingProfile['source'][] = ['calibration', 'audiogram'];
-
-function DeleteMenu(): ReactNode {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirmation();
-
-  async function deleteProfile(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('hearing.result.deleteTitle'),
-      message: t('hearing.result.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    dispatch(settingsActions.hearingProfileDeleted());
-    showToast({ message: t('hearing.result.deleted') });
-  }
-
-  const label = t('hearing.result.delete');
-  return (
-    <OverflowMenu
-      items={[{ label, icon: 'trash-outline', isDestructive: true, onPress: deleteProfile }]}
-    />
-  );
-}
 
 export function HearingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,22 +32,25 @@ export function HearingScreen(): ReactNode {
   }
 
   function renderFooter(): ReactNode {
-    if (!result) {
-      const icon = isLocked ? 'lock-closed' : undefined;
-      return <Button icon={icon} label={t(`hearing.intro.${source}.action`)} onPress={openEntry} />;
-    }
-    const { bestBand } = result;
-    return (
-      bestBand && (
+    const bestBand = result?.bestBand;
+    if (result && bestBand) {
+      return (
         <Button label={t('hearing.apply.action')} onPress={() => applyBand(result, bestBand)} />
-      )
+      );
+    }
+    return (
+      <Button
+        icon={isLocked ? 'lock-closed' : undefined}
+        label={t(result ? `hearing.result.redo.${source}` : `hearing.intro.${source}.action`)}
+        onPress={openEntry}
+      />
     );
   }
 
   return (
     <Screen
       title={t('hearing.title')}
-      headerAction={profile && <DeleteMenu />}
+      headerAction={profile && <DeleteResultsMenu />}
       footer={renderFooter()}
     >
       <SegmentedControl
@@ -96,17 +63,19 @@ export function HearingScreen(): ReactNode {
         <>
           <HearingResult profile={result} />
           <MedicalNotice />
-          <Card>
-            <ListRow
-              icon={source === 'audiogram' ? 'create' : 'refresh'}
-              title={t(`hearing.result.redo.${source}`)}
-              subtitle={t(`hearing.result.date.${source}`, {
-                date: formatDate(result.createdAt, now),
-              })}
-              badge={isLocked && <Badge icon="lock-closed" label={t('common.premium')} />}
-              onPress={openEntry}
-            />
-          </Card>
+          {result.bestBand && (
+            <Card>
+              <ListRow
+                icon={source === 'audiogram' ? 'create' : 'refresh'}
+                title={t(`hearing.result.redo.${source}`)}
+                subtitle={t(`hearing.result.date.${source}`, {
+                  date: formatDate(result.createdAt, now),
+                })}
+                badge={isLocked && <Badge icon="lock-closed" label={t('common.premium')} />}
+                onPress={openEntry}
+              />
+            </Card>
+          )}
         </>
       ) : (
         <>

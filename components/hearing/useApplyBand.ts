@@ -19,29 +19,29 @@ export function useApplyBand(): ApplyBand {
   const requestConfirmation = useConfirmation();
   const settings = useAppSelector((state) => state.settings);
 
-  function listLosses(profile: HearingProfile, band: Band): string[] {
-    const losses: string[] = [];
+  function listWarnings(profile: HearingProfile, band: Band): string[] {
+    const warnings: string[] = [];
     if (settings.hearingProfile?.source === 'audiogram' && profile.source !== 'audiogram') {
-      losses.push(t('hearing.apply.replacesAudiogram'));
+      warnings.push(t('hearing.apply.replacesAudiogram'));
     }
     const labels = listAppLabels(settings, ({ soundOn, toneId }) => {
       const tone = getTone(toneId, settings);
       return soundOn && !tone.followsBestBand && tone.band !== band;
     });
     if (labels.length > 0) {
-      losses.push(t('hearing.apply.replacesBands', { apps: describeApps(t, labels) }));
+      warnings.push(t('hearing.apply.replacesBands', { apps: describeApps(t, labels) }));
     }
-    return losses;
+    return warnings;
   }
 
   return async function applyBand(profile, band) {
     const bandName = t(`hearing.bands.${band}`);
-    const losses = listLosses(profile, band);
+    const warnings = listWarnings(profile, band);
     const isConfirmed =
-      losses.length === 0 ||
+      warnings.length === 0 ||
       (await requestConfirmation({
         title: t('hearing.apply.confirmTitle', { band: bandName }),
-        message: losses.join(' '),
+        message: warnings.join(' '),
         confirmLabel: t('hearing.apply.confirm'),
       }));
     if (!isConfirmed) return false;

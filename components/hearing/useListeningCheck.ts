@@ -32,11 +32,13 @@ export function useListeningCheck(onFinish: (calibration: Calibration) => void):
 
   useEffect(() => {
     if (phase !== 'waiting') return undefined;
-    // With the volume off, every tone would be recorded as not heard.
-    const startTone = (): void =>
-      setPhase(ports.device.getStatus().isMediaVolumeMuted ? 'muted' : 'playing');
-    return ports.clock.startTimer(startTone, LEAD_IN_MS);
-  }, [phase, ports]);
+    function getNextPhase(): CheckPhase {
+      // Under an alert or with the volume off, a tone would be recorded as not heard.
+      if (store.getState().playback.isActive) return 'paused';
+      return ports.device.getStatus().isMediaVolumeMuted ? 'muted' : 'playing';
+    }
+    return ports.clock.startTimer(() => setPhase(getNextPhase()), LEAD_IN_MS);
+  }, [phase, ports, store]);
 
   useEffect(() => {
     const presentation = getPresentation(calibration);

@@ -1,5 +1,12 @@
 import { BAND_FREQUENCIES_HZ, type Band } from './bands';
-import { EARS, THRESHOLD_RANGE, type Ear, type HearingProfile, type Threshold } from './schema';
+import {
+  EARS,
+  TEST_FREQUENCIES_HZ,
+  THRESHOLD_RANGE,
+  type Ear,
+  type HearingProfile,
+  type Threshold,
+} from './schema';
 
 /** The order that resolves ties. 250 Hz is last because phone speakers are weak at the bottom. */
 const BAND_PREFERENCE: Band[] = ['mid', 'midHigh', 'midLow', 'high', 'low'];
@@ -22,6 +29,11 @@ export function findThreshold(
   hz: number,
 ): Threshold | undefined {
   return thresholds.find((threshold) => threshold.ear === ear && threshold.hz === hz);
+}
+
+/** In ascending order of frequency. */
+export function listEarThresholds(thresholds: Threshold[], ear: Ear): Threshold[] {
+  return TEST_FREQUENCIES_HZ.flatMap((hz) => findThreshold(thresholds, ear, hz) ?? []);
 }
 
 /** The bands in which the ear has a numeric threshold, in the order of preference. */

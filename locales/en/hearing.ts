@@ -48,10 +48,10 @@ export const hearing = {
     levelsTitle: 'How easily you heard each pitch',
     levelsNote: 'These compare pitches on this phone, at the volume you chose.',
     levels: {
-      veryQuiet: 'Heard very quietly',
-      quiet: 'Heard quietly',
-      medium: 'Heard at medium',
-      loud: 'Heard only loudly',
+      veryQuiet: 'Very easily',
+      quiet: 'Easily',
+      medium: 'At medium volume',
+      loud: 'Only when loud',
       noResponse: 'Not heard',
     },
     redo: { calibration: 'Check again', audiogram: 'Edit audiogram' },
@@ -77,7 +77,7 @@ export const hearing = {
       room: { title: 'Find a quiet room', hint: 'Some of the tones are very soft' },
       speaker: {
         title: 'Use the phone’s speaker',
-        hint: 'Disconnect headphones and Bluetooth, and hold it at arm’s length',
+        hint: 'No headphones or Bluetooth. Hold the phone at arm’s length',
       },
       aids: {
         title: 'Wear your hearing aids as usual',
@@ -85,7 +85,7 @@ export const hearing = {
       },
       volume: {
         title: 'Set the volume',
-        hint: 'Play the sample and make it clear but comfortable, then leave it',
+        hint: 'Play the sample, make it clear but comfortable, and keep it there',
       },
     },
     sample: 'the sample',

@@ -88,6 +88,17 @@ test('an alert pauses the check', async () => {
   expect(app.phone.getPreviewWav()).toBeNull();
 });
 
+test('no tone starts while an alert is still playing', async () => {
+  const apps = [{ packageName: 'chat', routing: { vibrationPatternId: 'vibration-wake' } }];
+  const app = await beginCheck({ settings: buildSettings({ apps }) });
+  await app.postNotification({ packageName: 'chat' });
+
+  await pressControl(app, 'Continue');
+  await app.advanceTime(LEAD_IN_MS);
+
+  expect(app.phone.getPreviewWav()).toBeNull();
+});
+
 test('Back stops the tone', async () => {
   const app = await beginCheck();
 
