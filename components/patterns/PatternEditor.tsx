@@ -6,24 +6,23 @@ import {
   Button,
   ButtonRow,
   goBack,
-  OverflowMenu,
   Panel,
   Screen,
   showToast,
   Text,
   TextField,
 } from '@/components/ui';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ChannelPattern } from '@/lib/patterns/channelPattern';
 import { createUniqueName, findNameProblem, normalizeName } from '@/lib/patterns/patternName';
-import { DEFAULT_PATTERN_IDS, listAppsUsingPattern, PATTERN_ID_FIELDS } from '@/lib/patterns/usage';
+import { listAppsUsingPattern, PATTERN_ID_FIELDS } from '@/lib/patterns/usage';
 import { MAX_NAME_LENGTH } from '@/lib/settings/fieldSchemas';
 import { settingsActions } from '@/store/settings';
 import { describeApps } from './describePattern';
 import { HardwareNotice } from './HardwareNotice';
 import { getPatternName } from './patternCatalog';
+import { PatternMenu } from './PatternMenu';
 import { PatternTimeline } from './PatternTimeline';
 import { TestButton } from './TestButton';
 import type { PatternSource } from './usePatternSource';
@@ -58,7 +57,6 @@ export function PatternEditor({
 }: PatternEditorProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirmation();
   const { routingRuleId } = useLocalSearchParams<{ routingRuleId?: string }>();
   const { kind, origin, initialName, existingNames, settings } = source;
   const [name, setName] = useState(initialName);
@@ -100,17 +98,7 @@ export function PatternEditor({
     else showToast({ message: t('patterns.editor.fixFirst'), tone: 'warning' });
   }
 
-  async function deletePattern(): Promise<void> {
-    const replacement = getPatternName(t, { kind, id: DEFAULT_PATTERN_IDS[kind] }, settings);
-    const isConfirmed = await requestConfirmation({
-      title: t('patterns.editor.deleteTitle', { name: initialName }),
-      message: apps
-        ? t('patterns.editor.deleteUsed', { apps, replacement })
-        : t('patterns.editor.deleteUnused'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deletePattern(): void {
     dispatch(settingsActions.patternDeleted({ kind, id: source.id }));
     closeEditor(t('patterns.editor.deleted', { name: initialName }));
   }
@@ -127,20 +115,11 @@ export function PatternEditor({
       title={t(`patterns.editor.title.${kind}`)}
       headerAction={
         origin === 'own' && (
-          <OverflowMenu
-            items={[
-              {
-                label: t('patterns.editor.duplicate'),
-                icon: 'copy-outline',
-                onPress: duplicatePattern,
-              },
-              {
-                label: t('patterns.editor.delete'),
-                icon: 'trash-outline',
-                onPress: deletePattern,
-                isDestructive: true,
-              },
-            ]}
+          <PatternMenu
+            source={source}
+            apps={apps}
+            onDuplicate={duplicatePattern}
+            onDelete={deletePattern}
           />
         )
       }
@@ -169,6 +148,7 @@ export function PatternEditor({
         label={t('patterns.editor.name')}
         value={name}
         onChangeText={setName}
+        returnKeyType="done"
         hint={describeConsequence()}
         error={
           nameProblem && t(`patterns.editor.nameProblems.${nameProblem}`, { max: MAX_NAME_LENGTH })

@@ -46,7 +46,10 @@ export function PatternList({
     return (
       <View>
         {isFirst && (
-          <SectionLabel title={t(isPreset ? 'patterns.library.builtIn' : 'patterns.library.own')} />
+          <SectionLabel
+            title={t(isPreset ? 'patterns.library.builtIn' : 'patterns.library.own')}
+            style={styles.section}
+          />
         )}
         <CardSlice isFirst={isFirst} isLast={isLast}>
           {renderRow(entry, {
@@ -56,7 +59,6 @@ export function PatternList({
             actions: <TestButton appearance="icon" name={name} pattern={pattern} testId={id} />,
           })}
         </CardSlice>
-        {isLast && <View style={styles.sectionGap} />}
       </View>
     );
   }
@@ -67,17 +69,17 @@ export function PatternList({
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
       ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
+        <>
+          <View style={styles.header}>{header}</View>
           {!hasOwnPatterns && emptyMessage !== undefined && (
-            <View>
-              <SectionLabel title={t('patterns.library.own')} />
+            <>
+              <SectionLabel title={t('patterns.library.own')} style={styles.section} />
               <Panel>
                 <Text variant="secondary">{emptyMessage}</Text>
               </Panel>
-            </View>
+            </>
           )}
-        </View>
+        </>
       }
     />
   );
@@ -85,5 +87,5 @@ export function PatternList({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  sectionGap: { height: SPACING.sm },
+  section: { marginTop: SPACING.sm },
 });

@@ -1,54 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Button, ButtonRow, Icon, Panel, Sheet, Text } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { useTheme } from '@/hooks/useTheme';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, Panel, Sheet, Text } from '@/components/ui';
+import { SPACING } from '@/constants/layout';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useRuntime } from '@/hooks/useRuntime';
 import { buildVibrationPattern } from '@/lib/patterns/channelBuilders';
 import { VIBRATION_LIMITS, type Segment } from '@/lib/patterns/schema';
 import { convertTapsToSegments, type Tap } from '@/lib/patterns/tapRecording';
 import { describePattern } from './describePattern';
 import { PatternTimeline } from './PatternTimeline';
+import { TapPad } from './TapPad';
+import { TestButton } from './TestButton';
 
-// It uses the responder system because Pressable stretches every press to at least 130 ms.
-function TapPad({ isFull, onTap }: { isFull: boolean; onTap(tap: Tap): void }): ReactNode {
-  const { t } = useTranslation();
-  const { foreground, background } = useTheme().colors.tones.vibration;
-  const [pressedAt, setPressedAt] = useState<number | null>(null);
-  const isPressed = pressedAt !== null;
-  const contentColor = isPressed ? background : foreground;
-
-  function handleGrant({ nativeEvent }: GestureResponderEvent): boolean {
-    setPressedAt(nativeEvent.timestamp);
-    // True keeps the sheet's scroll view from taking over a long press.
-    return true;
-  }
-
-  function handleRelease({ nativeEvent }: GestureResponderEvent): void {
-    if (pressedAt !== null) onTap({ pressedAt, releasedAt: nativeEvent.timestamp });
-    setPressedAt(null);
-  }
-
-  return (
-    <View
-      accessible
-      role="button"
-      aria-disabled={isFull}
-      onStartShouldSetResponder={() => !isFull}
-      onResponderGrant={handleGrant}
-      onResponderRelease={handleRelease}
-      onResponderTerminate={handleRelease}
-      style={[styles.pad, { backgroundColor: isPressed ? foreground : background }]}
-    >
-      <Icon name={isFull ? 'checkmark-circle' : 'finger-print'} size={48} color={contentColor} />
-      <Text variant="subheading" color={contentColor} selectable={false}>
-        {isFull
-          ? t('patterns.recorder.full', { max: VIBRATION_LIMITS.segmentCount.max })
-          : t('patterns.recorder.pad')}
-      </Text>
-    </View>
-  );
-}
+const TEST_ID = 'tapRecorder';
 
 interface TapRecorderSheetProps {
   onRecord(segments: Segment[]): void;
@@ -57,16 +22,32 @@ interface TapRecorderSheetProps {
 
 export function TapRecorderSheet({ onRecord, onClose }: TapRecorderSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { playback } = useRuntime().services;
+  const requestConfirmation = useConfirmation();
   const [taps, setTaps] = useState<Tap[]>([]);
   const segments = convertTapsToSegments(taps);
   const pattern = buildVibrationPattern({ segments, intensity: 1 });
   const isEmpty = taps.length === 0;
+  useEffect(() => () => playback.stopTest(), [playback, taps]);
+
+  async function closeSheet(): Promise<void> {
+    const canClose =
+      isEmpty ||
+      (await requestConfirmation({
+        title: t('patterns.recorder.discardTitle'),
+        message: t('patterns.recorder.discardMessage'),
+        confirmLabel: t('common.unsavedChanges.discard'),
+        cancelLabel: t('common.unsavedChanges.keepEditing'),
+        isDestructive: true,
+      }));
+    if (canClose) onClose();
+  }
 
   return (
     <Sheet
       title={t('patterns.recorder.title')}
       subtitle={t('patterns.recorder.subtitle')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <ButtonRow>
           <Button
@@ -84,10 +65,19 @@ export function TapRecorderSheet({ onRecord, onClose }: TapRecorderSheetProps): 
       }
     >
       <Panel>
-        <PatternTimeline patterns={[pattern]} testId="tapRecorder" />
-        <Text variant="secondary">
-          {isEmpty ? t('patterns.recorder.empty') : describePattern(t, pattern)}
-        </Text>
+        <PatternTimeline patterns={[pattern]} testId={TEST_ID} />
+        <View style={styles.summary}>
+          <Text variant="secondary" style={styles.summaryText}>
+            {isEmpty ? t('patterns.recorder.empty') : describePattern(t, pattern)}
+          </Text>
+          <TestButton
+            appearance="pill"
+            testId={TEST_ID}
+            name={t('patterns.recorder.name')}
+            pattern={pattern}
+            isDisabled={isEmpty}
+          />
+        </View>
       </Panel>
       <TapPad
         isFull={taps.length >= VIBRATION_LIMITS.segmentCount.max}
@@ -98,12 +88,6 @@ export function TapRecorderSheet({ onRecord, onClose }: TapRecorderSheetProps): 
 }
 
 const styles = StyleSheet.create({
-  pad: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    minHeight: 180,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.xl,
-  },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  summaryText: { flex: 1 },
 });

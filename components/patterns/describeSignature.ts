@@ -38,7 +38,10 @@ function describeAction(
       ? t(`patterns.vibrationPresets.${rule.vibrationPatternId}.phrase`)
       : t('patterns.phrases.ownVibration', { name: getVibrationName(t, rule, settings) });
   }
-  return t('patterns.phrases.beeps', { count: getTone(rule.toneId, settings).beeps });
+  const { beeps } = getTone(rule.toneId, settings);
+  return beeps === 1 || beeps === 2 || beeps === 3
+    ? t(`patterns.phrases.fewBeeps.${beeps}`)
+    : t('patterns.phrases.manyBeeps', { beeps });
 }
 
 /** A verb phrase for each channel that is on: ["flash twice", "vibrate like a heartbeat"]. */

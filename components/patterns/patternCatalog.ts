@@ -60,18 +60,21 @@ export function listCatalogEntries(
   return kind === 'blink' ? listBlinkEntries(t, settings) : listVibrationEntries(t, settings);
 }
 
+function getPresetName(t: TFunction, { kind, id }: PatternReference): string {
+  if (kind === 'blink') {
+    return t(`patterns.blinkPresets.${isBlinkPresetId(id) ? id : DEFAULT_PATTERN_IDS.blink}.name`);
+  }
+  const presetId = isVibrationPresetId(id) ? id : DEFAULT_PATTERN_IDS.vibration;
+  return t(`patterns.vibrationPresets.${presetId}.name`);
+}
+
 /** An unknown id gets the default's name, since that is the pattern that plays. */
 export function getPatternName(
   t: TFunction,
-  { kind, id }: PatternReference,
+  reference: PatternReference,
   settings: PatternSettings,
 ): string {
-  const ownPatterns = kind === 'blink' ? settings.blinkPatterns : settings.vibrationPatterns;
-  const ownName = ownPatterns.find((pattern) => pattern.id === id)?.name;
-  if (ownName !== undefined) return ownName;
-  return kind === 'blink'
-    ? t(`patterns.blinkPresets.${isBlinkPresetId(id) ? id : DEFAULT_PATTERN_IDS.blink}.name`)
-    : t(
-        `patterns.vibrationPresets.${isVibrationPresetId(id) ? id : DEFAULT_PATTERN_IDS.vibration}.name`,
-      );
+  const ownPatterns =
+    reference.kind === 'blink' ? settings.blinkPatterns : settings.vibrationPatterns;
+  return ownPatterns.find(({ id }) => id === reference.id)?.name ?? getPresetName(t, reference);
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '@/hooks/useStore';
+import { useRuntime } from '@/hooks/useRuntime';
 import { createUniqueName } from '@/lib/patterns/patternName';
 import { DEFAULT_PATTERN_IDS, type PatternKind } from '@/lib/patterns/usage';
 import type { Settings } from '@/lib/settings/schema';
@@ -28,23 +28,28 @@ function findSource(
 ): PatternSource | null {
   const entries = listCatalogEntries(t, kind, settings);
   const existingNames = entries.map(({ name }) => name);
-  const common = { kind, existingNames, settings };
+  const sharedFields = { kind, existingNames, settings };
   if (id === 'new') {
     const initialName = createUniqueName(t(`patterns.editor.newName.${kind}`), existingNames);
-    return { ...common, id: DEFAULT_PATTERN_IDS[kind], origin: 'new', initialName };
+    return { ...sharedFields, id: DEFAULT_PATTERN_IDS[kind], origin: 'new', initialName };
   }
   const entry = entries.find((candidate) => candidate.id === id);
   if (!entry) return null;
   return entry.isPreset
-    ? { ...common, id, origin: 'preset', initialName: createUniqueName(entry.name, existingNames) }
-    : { ...common, id, origin: 'own', initialName: entry.name };
+    ? {
+        ...sharedFields,
+        id,
+        origin: 'preset',
+        initialName: createUniqueName(entry.name, existingNames),
+      }
+    : { ...sharedFields, id, origin: 'own', initialName: entry.name };
 }
 
 /** Read once, so that the editor stays as it is while it closes after a save or a deletion. */
 export function usePatternSource(kind: PatternKind): PatternSource | null {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const settings = useAppSelector((state) => state.settings);
-  const [source] = useState(() => findSource(t, kind, id, settings));
+  const { store } = useRuntime();
+  const [source] = useState(() => findSource(t, kind, id, store.getState().settings));
   return source;
 }

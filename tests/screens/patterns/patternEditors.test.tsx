@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSettings } from '@/dev/buildSettings';
 import { pressControl } from '@/tests/support/pressControl';
-import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
+import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
 
 const PORCH = {
   id: 'porch',
@@ -36,6 +36,20 @@ async function renderEditor(path: string, options: RenderAppOptions = {}) {
 
 function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Records a 100 ms tap and, 200 ms later, a 500 ms one. */
+async function recordTaps(app: RenderedApp) {
+  await pressControl(app, 'Tap it out');
+  for (const [pressedAt, releasedAt] of [
+    [0, 100],
+    [300, 800],
+  ]) {
+    const pad = screen.getByRole('button', { name: 'Tap here' });
+    fireEvent(pad, 'responderGrant', { nativeEvent: { timestamp: pressedAt } });
+    fireEvent(pad, 'responderRelease', { nativeEvent: { timestamp: releasedAt } });
+    await app.settle();
+  }
 }
 
 describe('blink editor', () => {
@@ -156,7 +170,7 @@ describe('vibration editor', () => {
     const app = await renderEditor('vibration/shortest');
 
     await pressControl(app, 'Add a buzz');
-    typeText('Strength', '90');
+    typeText('Strength, out of 255', '90');
     typeText('Intensity', '80%');
     await pressControl(app, 'Save');
 
@@ -190,7 +204,7 @@ describe('vibration editor', () => {
   test('a strength of 256 blocks Save with the range', async () => {
     await renderEditor('vibration/shortest');
 
-    typeText('Strength', '256');
+    typeText('Strength, out of 255', '256');
 
     expect(screen.getByText('Enter a number from 1 to 255.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -198,17 +212,8 @@ describe('vibration editor', () => {
 
   test('a tapped rhythm replaces the segments', async () => {
     const app = await renderEditor('vibration/shortest');
-    await pressControl(app, 'Tap it out');
+    await recordTaps(app);
 
-    for (const [pressedAt, releasedAt] of [
-      [0, 100],
-      [300, 800],
-    ]) {
-      const pad = screen.getByRole('button', { name: 'Tap here' });
-      fireEvent(pad, 'responderGrant', { nativeEvent: { timestamp: pressedAt } });
-      fireEvent(pad, 'responderRelease', { nativeEvent: { timestamp: releasedAt } });
-      await app.settle();
-    }
     await pressControl(app, 'Use this rhythm');
     await pressControl(app, 'Save');
 
@@ -216,6 +221,34 @@ describe('vibration editor', () => {
       { onMs: 100, offMs: 200 },
       { onMs: 500 },
     ]);
+  });
+
+  test('a tapped rhythm can be tested before it is used', async () => {
+    const app = await renderEditor('vibration/shortest');
+    await recordTaps(app);
+
+    await pressControl(app, 'Test this rhythm');
+
+    expect(app.phone.getPlayback('vibration')?.pattern.segments).toHaveLength(2);
+  });
+
+  test('closing the recorder ends its test', async () => {
+    const app = await renderEditor('vibration/shortest');
+    await recordTaps(app);
+    await pressControl(app, 'Test this rhythm');
+
+    await pressControl(app, 'Use this rhythm');
+
+    expect(app.phone.getPlayingChannels()).toEqual([]);
+  });
+
+  test('closing the recorder asks before discarding a rhythm', async () => {
+    const app = await renderEditor('vibration/shortest');
+    await recordTaps(app);
+
+    await pressControl(app, 'Close');
+
+    expect(screen.getByText('Discard this rhythm?')).toBeOnTheScreen();
   });
 
   test('a motor without amplitude control is explained', async () => {
