@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SuccessMark } from '@/components/health/SuccessMark';
-import { useDeviceSettings } from '@/components/health/useDeviceSettings';
-import { Card, Footnote, ListRow, PillButton, Section } from '@/components/ui';
+import { Card, Footnote, ListRow, PillButton, Section, SuccessMark } from '@/components/ui';
+import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Permission } from '@/lib/health/deviceStatus';
 import { OPTIONAL_PERMISSIONS, REQUIRED_PERMISSIONS } from '@/lib/health/permissions';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, ListRow, Section, showToast, SwitchRow } from '@/components/ui';
+import { Card, Footnote, Icon, ListRow, Section, showToast, SwitchRow } from '@/components/ui';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
-import { getInstalledPackage } from '@/lib/routing/phoneCalls';
+import { getInstalledPackage, PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
 import type { AppRule } from '@/lib/routing/schema';
 import { KeywordList } from './KeywordList';
 import { NeverMissRow } from './NeverMiss';
@@ -36,8 +36,10 @@ function SourceSettingsRow({ appRule }: { appRule: AppRule }): ReactNode {
 export function AppSection({ appRule }: { appRule: AppRule }): ReactNode {
   const { t } = useTranslation();
   const changeRule = useChangeAppRule(appRule.id);
+  const hasOwnContexts = useAppSelector((state) => state.settings.contexts.length > 1);
+  const advisesBackup = appRule.isCritical && appRule.packageName !== PHONE_CALLS_PACKAGE;
   return (
-    <Section title={t('rules.everyContextSection')}>
+    <Section title={t(hasOwnContexts ? 'rules.everyContextSection' : 'rules.prioritySection')}>
       <Card>
         <SwitchRow
           icon="shield-checkmark"
@@ -52,6 +54,7 @@ export function AppSection({ appRule }: { appRule: AppRule }): ReactNode {
       <Card>
         <SourceSettingsRow appRule={appRule} />
       </Card>
+      {advisesBackup && <Footnote icon="medkit-outline" message={t('rules.source.backup')} />}
     </Section>
   );
 }

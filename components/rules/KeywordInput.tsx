@@ -11,6 +11,7 @@ const LIMITS = { maxLength: MAX_KEYWORD_LENGTH, maxCount: MAX_KEYWORD_COUNT };
 interface KeywordInputProps {
   label: string;
   existingKeywords: readonly string[];
+  autoFocus?: boolean;
   onAdd(keyword: string): void;
   /** Reports the text that is typed and not yet added, so that the caller does not lose it. */
   onDraftChange?(text: string): void;
@@ -19,6 +20,7 @@ interface KeywordInputProps {
 export function KeywordInput({
   label,
   existingKeywords,
+  autoFocus,
   onAdd,
   onDraftChange,
 }: KeywordInputProps): ReactNode {
@@ -50,6 +52,7 @@ export function KeywordInput({
           accessibilityLabel={label}
           value={text}
           hasError={problem !== null}
+          autoFocus={autoFocus}
           autoCapitalize="none"
           returnKeyType="done"
           submitBehavior="submit"

@@ -15,7 +15,7 @@ import type { AppRule } from '@/lib/routing/schema';
 import { settingsActions } from '@/store/settings';
 import { KeywordSheet } from './KeywordSheet';
 
-const FOLDED_COUNT_PER_KIND = 6;
+const COLLAPSED_COUNT_PER_KIND = 6;
 const DISPLAY_ORDER: KeywordKind[] = ['criticalKeywords', 'keywords', 'muteKeywords'];
 const KIND_ICONS: Record<KeywordKind, IconName> = {
   criticalKeywords: 'shield-checkmark',
@@ -29,10 +29,10 @@ export function KeywordList({ appRule }: { appRule: AppRule }): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const total = DISPLAY_ORDER.reduce((sum, kind) => sum + appRule[kind].length, 0);
-  // Folded, each kind shows its newest keywords, so that one just added is visible.
-  const shownKeywords = DISPLAY_ORDER.flatMap((kind) =>
+  // Collapsed, each kind shows its newest keywords, so that one just added is visible.
+  const visibleKeywords = DISPLAY_ORDER.flatMap((kind) =>
     appRule[kind]
-      .slice(isExpanded ? 0 : -FOLDED_COUNT_PER_KIND)
+      .slice(isExpanded ? 0 : -COLLAPSED_COUNT_PER_KIND)
       .map((keyword) => ({ kind, keyword })),
   );
 
@@ -52,7 +52,7 @@ export function KeywordList({ appRule }: { appRule: AppRule }): ReactNode {
     <CardContent>
       {total === 0 && <Text variant="secondary">{t('rules.keywords.empty')}</Text>}
       <ChipGroup>
-        {shownKeywords.map(({ kind, keyword }) => (
+        {visibleKeywords.map(({ kind, keyword }) => (
           <RemovableChip
             key={`${kind}/${keyword}`}
             label={keyword}
@@ -65,7 +65,7 @@ export function KeywordList({ appRule }: { appRule: AppRule }): ReactNode {
             onRemove={() => removeKeyword(kind, keyword)}
           />
         ))}
-        {shownKeywords.length < total && (
+        {visibleKeywords.length < total && (
           <Chip
             label={t('rules.keywords.showAll', { total })}
             trailingIcon="chevron-down"

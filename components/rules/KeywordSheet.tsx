@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Footnote, SegmentedControl, Sheet, Text } from '@/components/ui';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -50,10 +51,14 @@ export function KeywordSheet({ appRule, onClose }: KeywordSheetProps): ReactNode
         value={kind}
         onChange={(value) => setKind(value)}
       />
-      <Text aria-live="polite">{t(`rules.keywords.effect.${kind}`)}</Text>
+      {/* React Native maps aria-live for a View, and not for a Text. */}
+      <View aria-live="polite">
+        <Text>{t(`rules.keywords.effect.${kind}`)}</Text>
+      </View>
       <KeywordInput
         label={t('rules.keywords.field')}
         existingKeywords={listKeywords(appRule)}
+        autoFocus
         onAdd={addKeyword}
         onDraftChange={(text) => {
           draft.current = text;

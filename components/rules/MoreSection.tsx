@@ -74,7 +74,7 @@ function LastIgnoredRow({ appRule }: { appRule: AppRule }): ReactNode {
   return <ListRow icon="eye-off" title={t('rules.ignored.title')} subtitle={subtitle} />;
 }
 
-/** The rarely used settings, folded away. */
+/** The rarely used settings. */
 export function MoreSection({ appRule }: { appRule: AppRule }): ReactNode {
   const { t } = useTranslation();
   const changeRule = useChangeAppRule(appRule.id);

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SuccessMark } from '@/components/health/SuccessMark';
-import { ListRow, Notice, PillButton, showToast } from '@/components/ui';
+import { ListRow, Notice, PillButton, showToast, SuccessMark } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { isNeverMissApplied } from '@/lib/routing/neverMiss';
 import type { AppRule } from '@/lib/routing/schema';
@@ -13,11 +12,26 @@ function useNeverMiss(appRule: AppRule): { isApplied: boolean; applyPreset(): vo
   const dispatch = useAppDispatch();
   const hasTorch = useAppSelector((state) => state.device.hasTorch);
   const rulesByContext = useAppSelector((state) => selectRoutingRuleIndex(state).get(appRule.id));
+  const routingRules = [...(rulesByContext?.values() ?? [])];
+
+  function restoreRules(): void {
+    const { id, isCritical, repeatsWhileRinging } = appRule;
+    dispatch(settingsActions.appRuleChanged({ id, changes: { isCritical, repeatsWhileRinging } }));
+    for (const rule of routingRules) {
+      dispatch(settingsActions.routingRuleChanged({ id: rule.id, changes: rule }));
+    }
+  }
+
   return {
-    isApplied: isNeverMissApplied(appRule, [...(rulesByContext?.values() ?? [])], hasTorch),
+    isApplied: isNeverMissApplied(appRule, routingRules, hasTorch),
     applyPreset() {
       dispatch(settingsActions.neverMissApplied({ appRuleId: appRule.id, hasTorch }));
-      showToast({ message: t('rules.neverMiss.done') });
+      showToast({
+        message: t(
+          routingRules.length > 1 ? 'rules.neverMiss.doneEverywhere' : 'rules.neverMiss.done',
+        ),
+        action: { label: t('common.undo'), onPress: restoreRules },
+      });
     },
   };
 }

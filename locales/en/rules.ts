@@ -36,7 +36,8 @@ export const rules = {
       'Make calls critical, with flash, the strongest vibration and repeats until you see them.',
     apply: 'Turn on',
     applyLabel: 'Turn on Never miss this',
-    done: 'Never miss this is on in every context',
+    done: '“Never miss this” is on',
+    doneEverywhere: '“Never miss this” is on in every context',
   },
   whenSection: 'When it alerts',
   minUrgency: {
@@ -66,6 +67,7 @@ export const rules = {
     times_other: '{{count}} times',
   },
   everyContextSection: 'In every context',
+  prioritySection: 'What gets through',
   criticalSummary: 'Gets through quiet hours and Do Not Disturb',
   keywords: {
     discardTitle: 'Discard this keyword?',
@@ -98,6 +100,7 @@ export const rules = {
     title: 'The app’s own notifications',
     advice:
       'Turn off its sound and vibration there, so you get one alert. Don’t choose “Silent”: that lowers its urgency.',
+    backup: 'For a medical or safety alarm, leave the app’s own alert on as a backup.',
     openFailed: 'Couldn’t open this app’s notification settings. It may have been uninstalled.',
   },
   moreSection: 'More settings',

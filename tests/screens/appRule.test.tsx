@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSettings } from '@/dev/buildSettings';
 import { listEvents } from '@/dev/observeAlerts';
 import { CHAT, listActions } from '@/tests/support/alertFixtures';
+import { pressControl } from '@/tests/support/pressControl';
 import { renderApp } from '@/tests/support/renderApp';
 
 function renderRule(appFields = {}, settingsFields = {}, options = {}) {
@@ -13,16 +14,11 @@ function renderRule(appFields = {}, settingsFields = {}, options = {}) {
   });
 }
 
-async function pressControl(app, role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await app.settle();
-}
-
 async function submitKeyword(app, text, kind = 'More urgent') {
-  await pressControl(app, 'button', 'Add a keyword');
-  await pressControl(app, 'radio', kind);
+  await pressControl(app, 'Add a keyword');
+  await pressControl(app, kind, 'radio');
   fireEvent.changeText(screen.getByLabelText('Word or phrase'), text);
-  await pressControl(app, 'button', 'Add');
+  await pressControl(app, 'Add');
 }
 
 function getAppRule(app) {
@@ -37,7 +33,7 @@ describe('the sentence', () => {
   test('follows the channels', async () => {
     const app = await renderRule();
 
-    await pressControl(app, 'switch', 'Flash');
+    await pressControl(app, 'Flash', 'switch');
 
     expect(screen.getByText('Chat will flash twice and vibrate twice.')).toBeOnTheScreen();
   });
@@ -90,35 +86,47 @@ describe('keywords', () => {
 
   test('closing the sheet with typed text asks first', async () => {
     const app = await renderRule();
-    await pressControl(app, 'button', 'Add a keyword');
+    await pressControl(app, 'Add a keyword');
     fireEvent.changeText(screen.getByLabelText('Word or phrase'), 'school');
 
-    await pressControl(app, 'button', 'Close');
+    await pressControl(app, 'Close');
 
     expect(screen.getByText('Discard this keyword?')).toBeOnTheScreen();
   });
 
-  test('a removed keyword can be restored', async () => {
+  test('pressing a keyword removes it', async () => {
     const app = await renderRule({ criticalKeywords: ['fire'] });
-    await pressControl(app, 'button', 'Remove fire, Critical');
-    const keywordsAfterRemoval = getAppRule(app).criticalKeywords;
 
-    await pressControl(app, 'button', 'Undo');
+    await pressControl(app, 'Remove fire, Critical');
 
-    expect([keywordsAfterRemoval, getAppRule(app).criticalKeywords]).toEqual([[], ['fire']]);
+    expect(getAppRule(app).criticalKeywords).toEqual([]);
   });
 
-  test('a long list is folded until it is opened', async () => {
-    const app = await renderRule({
-      keywords: Array.from({ length: 50 }, (_item, index) => `word${index}`),
+  test('Undo restores a removed keyword', async () => {
+    const app = await renderRule({ criticalKeywords: ['fire'] });
+    await pressControl(app, 'Remove fire, Critical');
+
+    await pressControl(app, 'Undo');
+
+    expect(getAppRule(app).criticalKeywords).toEqual(['fire']);
+  });
+
+  describe('a long list', () => {
+    const keywords = Array.from({ length: 50 }, (_item, index) => `word${index}`);
+
+    test('is collapsed at first', async () => {
+      await renderRule({ keywords });
+
+      expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(6);
     });
-    const foldedCount = (await screen.findAllByRole('button', { name: /^Remove/ })).length;
 
-    await pressControl(app, 'button', 'Show all 50');
+    test('is expanded by Show all', async () => {
+      const app = await renderRule({ keywords });
 
-    expect([foldedCount, screen.getAllByRole('button', { name: /^Remove/ }).length]).toEqual([
-      6, 50,
-    ]);
+      await pressControl(app, 'Show all 50');
+
+      expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(50);
+    });
   });
 });
 
@@ -128,7 +136,7 @@ describe('contexts', () => {
   test('a context that inherits Default says so and cannot be edited', async () => {
     const app = await renderRule({}, { contexts });
 
-    await pressControl(app, 'tab', 'Ward 20');
+    await pressControl(app, 'Ward 20', 'tab');
 
     expect(screen.getByText('Ward 20 uses this app’s Default alert.')).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: /Repeat until seen/ })).toBeDisabled();
@@ -136,10 +144,10 @@ describe('contexts', () => {
 
   test('customising a context leaves Default unchanged', async () => {
     const app = await renderRule({}, { contexts });
-    await pressControl(app, 'tab', 'Ward 20');
+    await pressControl(app, 'Ward 20', 'tab');
 
-    await pressControl(app, 'button', 'Customise for this context');
-    await pressControl(app, 'switch', 'Flash');
+    await pressControl(app, 'Customise for this context');
+    await pressControl(app, 'Flash', 'switch');
 
     expect(getRoutingRules(app)).toMatchObject([
       { contextId: 'default', flashOn: false },
@@ -149,10 +157,10 @@ describe('contexts', () => {
 
   test('reverting deletes the context’s routing rule after a confirmation', async () => {
     const app = await renderRule({ contextRouting: { 'ward-2': {} } }, { contexts });
-    await pressControl(app, 'tab', 'Ward 2');
+    await pressControl(app, 'Ward 2', 'tab');
 
-    await pressControl(app, 'button', /Use the Default alert here/);
-    await pressControl(app, 'button', 'Use Default');
+    await pressControl(app, /Use the Default alert here/);
+    await pressControl(app, 'Use Default');
 
     expect(getRoutingRules(app)).toMatchObject([{ contextId: 'default' }]);
   });
@@ -174,7 +182,7 @@ describe('Never miss this', () => {
     const contextRouting = { work: { channels: [], minUrgency: 'critical' } };
     const app = await renderRule({ contextRouting }, { contexts: [{ name: 'Work' }] });
 
-    await pressControl(app, 'button', 'Turn on Never miss this');
+    await pressControl(app, 'Turn on Never miss this');
 
     const expected = {
       flashOn: true,
@@ -188,10 +196,21 @@ describe('Never miss this', () => {
     expect(screen.getByRole('switch', { name: /^Critical/ })).toBeChecked();
   });
 
+  test('Undo restores the app rule and every routing rule', async () => {
+    const contextRouting = { work: { channels: [], minUrgency: 'critical' } };
+    const app = await renderRule({ contextRouting }, { contexts: [{ name: 'Work' }] });
+    const expected = app.getState().settings;
+    await pressControl(app, 'Turn on Never miss this');
+
+    await pressControl(app, 'Undo');
+
+    expect(app.getState().settings).toEqual(expected);
+  });
+
   test('is offered above the alert for phone calls, until it is applied', async () => {
     const app = await renderRule({ packageName: 'phone-calls' });
 
-    await pressControl(app, 'button', /^Never miss this$/);
+    await pressControl(app, /^Never miss this$/);
 
     expect(screen.queryByText('One vibration wakes nobody')).toBeNull();
     expect(screen.queryByRole('button', { name: 'Turn on Never miss this' })).toBeNull();
@@ -203,7 +222,7 @@ test('"Alert for these too" makes low-importance posts alert', async () => {
   const post = { packageName: CHAT, importance: 2, text: 'Hello' };
   for (let index = 0; index < 3; index++) await app.postNotification(post);
 
-  await pressControl(app, 'button', 'Alert for these too');
+  await pressControl(app, 'Alert for these too');
   await app.postNotification(post);
 
   expect(await listActions(app)).toEqual(['silenced', 'silenced', 'silenced', 'fired']);
@@ -212,8 +231,8 @@ test('"Alert for these too" makes low-importance posts alert', async () => {
 test('the minimum urgency is chosen from a sheet', async () => {
   const app = await renderRule();
 
-  await pressControl(app, 'button', /Minimum urgency/);
-  await pressControl(app, 'radio', /^High/);
+  await pressControl(app, /Minimum urgency/);
+  await pressControl(app, /^High/, 'radio');
 
   expect(getRoutingRules(app)[0].minUrgency).toBe('high');
 });
@@ -221,9 +240,9 @@ test('the minimum urgency is chosen from a sheet', async () => {
 test('repeat until seen has an interval and a limit', async () => {
   const app = await renderRule();
 
-  await pressControl(app, 'switch', /Repeat until seen/);
-  await pressControl(app, 'button', 'Increase repeat interval');
-  await pressControl(app, 'button', 'Decrease number of repeats');
+  await pressControl(app, /Repeat until seen/, 'switch');
+  await pressControl(app, 'Increase repeat interval');
+  await pressControl(app, 'Decrease number of repeats');
 
   expect(getRoutingRules(app)[0].reminder).toEqual({ intervalMinutes: 3, maxCount: 9 });
 });
@@ -231,19 +250,19 @@ test('repeat until seen has an interval and a limit', async () => {
 describe('More settings', () => {
   test('sets the cooldown', async () => {
     const app = await renderRule();
-    await pressControl(app, 'button', 'More settings');
+    await pressControl(app, 'More settings');
 
-    await pressControl(app, 'button', /Pause after an alert/);
-    await pressControl(app, 'radio', '5 minutes');
+    await pressControl(app, /Pause after an alert/);
+    await pressControl(app, '5 minutes', 'radio');
 
     expect(getAppRule(app).cooldownMs).toBe(300000);
   });
 
   test('switches ringing off', async () => {
     const app = await renderRule();
-    await pressControl(app, 'button', 'More settings');
+    await pressControl(app, 'More settings');
 
-    await pressControl(app, 'switch', /Ring until answered/);
+    await pressControl(app, /Ring until answered/, 'switch');
 
     expect(getAppRule(app).repeatsWhileRinging).toBe(false);
   });
@@ -252,7 +271,7 @@ describe('More settings', () => {
     const app = await renderRule();
     await app.postNotification({ packageName: CHAT, hasProgress: true });
 
-    await pressControl(app, 'button', 'More settings');
+    await pressControl(app, 'More settings');
 
     expect(
       screen.getByText('Today, 12:00: it was a progress, media or status update'),
@@ -264,10 +283,10 @@ describe('More settings', () => {
     await app.postNotification({ packageName: CHAT, text: 'Hello' });
     const [event] = await listEvents(app);
     await app.act(() => app.runtime.services.corrections.correctUrgency(event, 'high'));
-    await pressControl(app, 'button', 'More settings');
+    await pressControl(app, 'More settings');
 
-    await pressControl(app, 'button', 'Reset learned urgency');
-    await pressControl(app, 'button', 'Reset');
+    await pressControl(app, 'Reset learned urgency');
+    await pressControl(app, 'Reset');
 
     expect(app.getState().settings.classifierWeights).toEqual([]);
   });
@@ -277,41 +296,52 @@ describe("the link to the app's own notification settings", () => {
   test('opens the dialer for phone calls', async () => {
     const app = await renderRule({ packageName: 'phone-calls' });
 
-    await pressControl(app, 'button', /own notifications/);
+    await pressControl(app, /own notifications/);
 
     expect(app.phone.openedScreens).toMatchObject([
       { packageName: app.getState().device.defaultDialerPackage },
     ]);
   });
 
+  test('advises keeping a critical app’s own alert as a backup', async () => {
+    await renderRule({ isCritical: true });
+
+    expect(screen.getByText(/leave the app’s own alert on as a backup/)).toBeOnTheScreen();
+  });
+
   test('says when the settings cannot be opened', async () => {
     const app = await renderRule({}, {}, { config: { canOpenScreens: false } });
 
-    await pressControl(app, 'button', /own notifications/);
+    await pressControl(app, /own notifications/);
 
     expect(screen.getByText(/Couldn’t open this app’s notification settings/)).toBeOnTheScreen();
   });
 });
 
 describe('deleting the rule', () => {
-  test('removes it and returns to Home', async () => {
+  test('removes it with its routing rules', async () => {
     const app = await renderRule();
 
-    await pressControl(app, 'button', 'Delete rule');
-    await pressControl(app, 'button', 'Delete');
+    await pressControl(app, 'Delete rule');
+    await pressControl(app, 'Delete');
 
-    expect([app.getState().settings.appRules, getRoutingRules(app), app.getPathname()]).toEqual([
-      [],
-      [],
-      '/',
-    ]);
+    expect(app.getState().settings).toMatchObject({ appRules: [], routingRules: [] });
+  });
+
+  test('returns to Home', async () => {
+    const app = await renderRule();
+
+    await pressControl(app, 'Delete rule');
+    await pressControl(app, 'Delete');
+
+    expect(app.getPathname()).toBe('/');
   });
 
   test('keeps it when the user cancels', async () => {
     const app = await renderRule();
 
-    await pressControl(app, 'button', 'Delete rule');
-    await pressControl(app, 'button', 'Cancel');
+    await pressControl(app, 'Delete rule');
+    await pressControl(app, 'Cancel');
 
     expect(getAppRule(app).id).toBe('chat');
   });
