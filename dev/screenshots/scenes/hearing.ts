@@ -1,7 +1,9 @@
-import type { Page } from 'playwright-core';
+import type { Preview } from '@/dev/browser/openPreview';
 import { buildSettings } from '@/dev/buildSettings';
+import { INCOMING_CALL } from '@/dev/sample/notifications';
 import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
 import type { Scene } from '@/dev/screenshots/scene';
+import { typeWithKeyboard } from '@/dev/screenshots/typeWithKeyboard';
 import type { SimulatedAppOptions } from '@/dev/simulatedApp';
 import { createHearingProfile } from '@/lib/hearing/bestBand';
 import {
@@ -11,6 +13,8 @@ import {
   type HearingProfile,
   type Threshold,
 } from '@/lib/hearing/schema';
+
+const LEAD_IN_MS = 500;
 
 type Levels = Threshold['dbHL'][];
 
@@ -28,8 +32,14 @@ function buildOptions(
   return { settings: buildSettings({ hearingProfile }) };
 }
 
-function beginCheck(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'I’m ready' }).click();
+/** Returns while the tone after `answerCount` answers plays. */
+async function runCheck({ page, advanceTime }: Preview, answerCount = 0): Promise<void> {
+  await page.getByRole('button', { name: 'I’m ready' }).click();
+  await advanceTime(LEAD_IN_MS);
+  for (let index = 0; index < answerCount; index++) {
+    await page.getByRole('button', { name: 'Heard', exact: true }).click();
+    await advanceTime(LEAD_IN_MS);
+  }
 }
 
 export const scenes: Scene[] = [
@@ -54,35 +64,41 @@ export const scenes: Scene[] = [
   },
   { name: 'result-no-band', route: '/hearing', options: buildOptions('calibration', []) },
   { name: 'check-preparation', route: '/hearing/check' },
-  {
-    name: 'check-playing',
-    route: '/hearing/check',
-    async steps({ page, advanceTime }) {
-      await beginCheck(page);
-      await advanceTime(500);
-    },
-  },
+  { name: 'check-playing', route: '/hearing/check', steps: runCheck },
   {
     name: 'check-answering',
     route: '/hearing/check',
-    async steps({ page, advanceTime }) {
-      await beginCheck(page);
-      for (let answerCount = 0; answerCount < 9; answerCount++) {
-        await advanceTime(500);
-        await page.getByRole('button', { name: 'Heard', exact: true }).click();
-      }
-      await advanceTime(500);
-      await advanceTime(2000);
+    async steps(preview) {
+      await runCheck(preview, 9);
+      await preview.advanceTime(2000);
     },
   },
   {
     name: 'check-muted',
     route: '/hearing/check',
     options: { config: { isMediaVolumeMuted: true } },
-    async steps({ page, advanceTime }) {
-      await beginCheck(page);
-      await advanceTime(500);
+    steps: runCheck,
+  },
+  {
+    name: 'check-failed',
+    route: '/hearing/check',
+    options: { config: { failingCalls: ['audioPreview.playWav'] } },
+    steps: runCheck,
+  },
+  {
+    name: 'check-paused',
+    route: '/hearing/check',
+    options: TYPICAL_SAMPLE,
+    async steps(preview) {
+      await runCheck(preview, 5);
+      await preview.postNotification(INCOMING_CALL);
     },
+  },
+  {
+    name: 'check-finished',
+    route: '/hearing/check',
+    options: TYPICAL_SAMPLE,
+    steps: (preview) => runCheck(preview, 24),
   },
   {
     name: 'entry',
@@ -95,4 +111,10 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'entry-locked', route: '/hearing/audiogram', options: { isPremium: false } },
+  {
+    name: 'entry-keyboard',
+    route: '/hearing/audiogram',
+    steps: ({ page }) =>
+      typeWithKeyboard(page.getByRole('textbox', { name: 'Left ear, 4000 Hz' }), '3 5'),
+  },
 ];

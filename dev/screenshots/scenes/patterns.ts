@@ -2,6 +2,7 @@ import { buildSettings } from '@/dev/buildSettings';
 import { LONG_NAMES_SAMPLE } from '@/dev/sample/longNamesSample';
 import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
 import type { Scene } from '@/dev/screenshots/scene';
+import { typeWithKeyboard } from '@/dev/screenshots/typeWithKeyboard';
 import type { SimulatedAppOptions } from '@/dev/simulatedApp';
 
 const NEW_USER: SimulatedAppOptions = {
@@ -111,5 +112,27 @@ export const scenes: Scene[] = [
       }),
       config: { hasTorch: false, hasVibrator: false, isAlarmVolumeMuted: true },
     },
+  },
+  {
+    name: 'blink-keyboard',
+    route: '/patterns/blink/new',
+    steps: ({ page }) => typeWithKeyboard(page.getByRole('textbox', { name: 'Stop after' }), '90'),
+  },
+  {
+    name: 'name-keyboard',
+    route: '/patterns/vibration/new',
+    steps: ({ page }) => typeWithKeyboard(page.getByRole('textbox', { name: 'Name' }), 'Heartbeat'),
+  },
+  { name: 'blink-missing', route: '/patterns/blink/deleted' },
+  {
+    name: 'vibration-recorder-empty',
+    route: '/patterns/vibration/new',
+    steps: ({ page }) => page.getByRole('button', { name: 'Tap it out' }).click(),
+  },
+  {
+    name: 'signature-playing',
+    route: '/apps/chat',
+    options: ALL_CHANNELS,
+    steps: ({ page }) => page.getByRole('button', { name: 'Test this alert' }).click(),
   },
 ];

@@ -1,7 +1,9 @@
+import { SAMPLE_APPS } from '@/dev/sample/apps';
 import { buildLargeSample } from '@/dev/sample/largeSample';
 import { LONG_NAMES_SAMPLE } from '@/dev/sample/longNamesSample';
 import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
 import type { Scene } from '@/dev/screenshots/scene';
+import { typeWithKeyboard } from '@/dev/screenshots/typeWithKeyboard';
 
 const route = '/apps/add';
 
@@ -23,4 +25,18 @@ export const scenes: Scene[] = [
     options: { config: { callDelaysMs: { 'device.listInstalledApps': 1000 } } },
   },
   { name: 'failed', route, options: { config: { failingCalls: ['device.listInstalledApps'] } } },
+  {
+    name: 'keyboard',
+    route,
+    steps: ({ page }) => typeWithKeyboard(page.getByRole('searchbox'), 'ba'),
+  },
+  {
+    name: 'seen-apps',
+    route: '/',
+    async steps({ page, postNotification }) {
+      await postNotification({ packageName: SAMPLE_APPS.doorbell.packageName });
+      await postNotification({ packageName: SAMPLE_APPS.messages.packageName });
+      await page.getByRole('button', { name: 'Another app' }).click();
+    },
+  },
 ];

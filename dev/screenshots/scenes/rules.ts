@@ -4,6 +4,7 @@ import { buildLargeSample } from '@/dev/sample/largeSample';
 import { LONG_NAMES_SAMPLE } from '@/dev/sample/longNamesSample';
 import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
 import type { Scene } from '@/dev/screenshots/scene';
+import { typeWithKeyboard } from '@/dev/screenshots/typeWithKeyboard';
 
 const MESSAGES = { route: '/apps/messages', options: TYPICAL_SAMPLE };
 const MAIL_PACKAGE = 'org.example.mail';
@@ -64,4 +65,45 @@ export const scenes: Scene[] = [
   { name: 'long-names', route: '/apps/app0', options: LONG_NAMES_SAMPLE, isFullHeight: true },
   { name: 'many-contexts', route: '/apps/app0', options: buildLargeSample(), isFullHeight: true },
   { name: 'missing', ...MESSAGES, route: '/apps/deleted' },
+  {
+    name: 'keyword-keyboard',
+    ...MESSAGES,
+    async steps({ page }) {
+      await pressButton(page, 'Add a keyword');
+      await typeWithKeyboard(page.getByLabel('Word or phrase'), 'pick-up');
+    },
+  },
+  {
+    name: 'keyword-discard',
+    ...MESSAGES,
+    async steps({ page }) {
+      await pressButton(page, 'Add a keyword');
+      await page.getByLabel('Word or phrase').fill('pick-up');
+      await page.getByRole('button', { name: 'Close', exact: true }).last().click();
+    },
+  },
+  {
+    name: 'cooldown',
+    ...MESSAGES,
+    async steps({ page }) {
+      await pressButton(page, 'More settings');
+      await pressButton(page, 'Pause after an alert');
+    },
+  },
+  {
+    name: 'channels-off',
+    route: '/apps/mail',
+    options: {
+      settings: buildSettings({ apps: [{ id: 'mail', packageName: MAIL_PACKAGE, channels: [] }] }),
+    },
+  },
+  {
+    name: 'never-miss',
+    route: '/apps/glucose',
+    options: {
+      isPremium: false,
+      settings: buildSettings({ apps: [{ id: 'glucose', packageName: 'org.example.glucose' }] }),
+    },
+    steps: ({ page }) => pressButton(page, 'Turn on Never miss this'),
+  },
 ];
