@@ -1,6 +1,6 @@
 import { getCalendars, Weekday } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { PixelRatio } from 'react-native';
+import { Appearance, PixelRatio } from 'react-native';
 import type { Display } from '@/ports/display';
 
 /** Keeps the splash screen visible until `hideSplashScreen`, so call it before the first render. */
@@ -16,6 +16,8 @@ export function createDisplay(): Display {
       };
     },
     getFontScale: () => PixelRatio.getFontScale(),
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     hideSplashScreen: () => SplashScreen.hide(),
   };
 }

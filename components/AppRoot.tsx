@@ -1,9 +1,9 @@
 import { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Provider as StoreProvider } from 'react-redux';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import type { Runtime } from '@/services/createRuntime';
+import { StoreProvider } from './ui/StoreProvider';
 import { ThemeProvider } from './ui/ThemeProvider';
 import { TimeFormatProvider } from './ui/TimeFormatProvider';
 
@@ -15,7 +15,7 @@ interface AppProvidersProps {
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
   return (
     <RuntimeContext value={runtime}>
-      <StoreProvider store={runtime.store}>
+      <StoreProvider>
         <I18nextProvider i18n={runtime.i18n}>
           <TimeFormatProvider>
             <ThemeProvider>{children}</ThemeProvider>

@@ -105,6 +105,7 @@ export function createSimulatedPhone(
           uses24HourClock: state.config.uses24HourClock,
           firstWeekday: state.config.firstWeekday,
         }),
+        setAppearance: () => undefined,
         hideSplashScreen() {
           isSplashScreenVisible = false;
         },

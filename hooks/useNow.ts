@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 import { useRuntime } from './useRuntime';
-
-const MINUTE_MS = 60000;
 
 /** Epoch milliseconds, updated at the start of each minute while the app is in the foreground. */
 export function useNow(): number {

@@ -1,3 +1,5 @@
+import type { Appearance } from '@/lib/settings/schema';
+
 export interface LocalePreferences {
   uses24HourClock: boolean;
   /** 0 is Sunday. */
@@ -8,5 +10,7 @@ export interface Display {
   getLocalePreferences(): LocalePreferences;
   /** The system's font size setting; 1 is the default size. */
   getFontScale(): number;
+  /** Themes what Android draws for the app, such as the time picker and the text selection menu. */
+  setAppearance(appearance: Appearance): void;
   hideSplashScreen(): void;
 }

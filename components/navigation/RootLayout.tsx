@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogProvider } from '@/components/ui/DialogProvider';
 import { ToastHost } from '@/components/ui/Toast';
@@ -27,13 +27,16 @@ export function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {/* An edge-to-edge window is not resized for the keyboard, so every screen and sheet is. */}
+      {/* An edge-to-edge window is not resized for the keyboard, so its content is. */}
       <KeyboardAvoidingView behavior="padding" style={styles.root}>
-        <DialogProvider>
-          {startup === 'ready' ? <RootStack /> : <StartupFailedScreen />}
-        </DialogProvider>
+        {/* Toasts are positioned absolutely, and would ignore the padding of a direct parent. */}
+        <View style={styles.root}>
+          <DialogProvider>
+            {startup === 'ready' ? <RootStack /> : <StartupFailedScreen />}
+          </DialogProvider>
+          <ToastHost />
+        </View>
       </KeyboardAvoidingView>
-      <ToastHost />
     </GestureHandlerRootView>
   );
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { SIZES } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
 import { Icon } from './Icon';
-import { IconTile } from './IconTile';
+import { getTileShape, IconTile } from './IconTile';
 import { useAppIconUri } from './useAppIconUri';
 
 interface AppIconProps {
@@ -12,17 +12,14 @@ interface AppIconProps {
   size?: number;
 }
 
-function getShape(size: number): Pick<ViewStyle, 'width' | 'height' | 'borderRadius'> {
-  return { width: size, height: size, borderRadius: size * 0.29 };
-}
-
 function InstalledAppIcon({ packageName, size }: Required<AppIconProps>): ReactNode {
   const { colors } = useTheme();
   const uri = useAppIconUri(packageName);
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (uri === undefined)
-    return <View style={[getShape(size), { backgroundColor: colors.inset }]} />;
+  if (uri === undefined) {
+    return <View style={[getTileShape(size), { backgroundColor: colors.inset }]} />;
+  }
   if (uri === null || hasFailed) return <IconTile icon="apps" size={size} />;
   return (
     <Image
@@ -30,7 +27,7 @@ function InstalledAppIcon({ packageName, size }: Required<AppIconProps>): ReactN
       source={{ uri }}
       fadeDuration={0}
       onError={() => setHasFailed(true)}
-      style={getShape(size)}
+      style={getTileShape(size)}
     />
   );
 }
@@ -41,7 +38,7 @@ export function AppIcon({ packageName, size = SIZES.appIcon }: AppIconProps): Re
     return <InstalledAppIcon key={packageName} packageName={packageName} size={size} />;
   }
   return (
-    <View style={[styles.phoneCalls, getShape(size), { backgroundColor: colors.phoneCalls }]}>
+    <View style={[styles.phoneCalls, getTileShape(size), { backgroundColor: colors.phoneCalls }]}>
       <Icon name="call" size={size / 2} color={colors.onHero} />
     </View>
   );

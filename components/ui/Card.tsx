@@ -1,11 +1,12 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import type { Tone } from '@/constants/colors';
 import { RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 export function Divider(): ReactNode {
-  return <View style={[styles.divider, { backgroundColor: useTheme().colors.divider }]} />;
+  return <PaperDivider bold />;
 }
 
 /** A bordered group of rows, with a divider between each child and the next. */
@@ -72,7 +73,6 @@ export function Panel({ tone = 'subtle', style, ...viewProps }: PanelProps): Rea
 }
 
 const styles = StyleSheet.create({
-  divider: { height: 1 },
   card: { borderWidth: 1, borderRadius: RADIUS.lg, overflow: 'hidden' },
   content: { padding: SIZES.rowPadding, gap: SPACING.md },
   slice: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },

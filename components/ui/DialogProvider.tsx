@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import {
   ConfirmationContext,
@@ -12,6 +12,8 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Overlay, OverlayHost } from './Overlay';
 import { Text } from './Text';
+
+const DIALOG_PADDING = 20;
 
 interface ConfirmationDialogProps extends ConfirmationRequest {
   onAnswer(isConfirmed: boolean): void;
@@ -38,9 +40,9 @@ function ConfirmationDialog({
         <Text variant="heading" role="heading">
           {title}
         </Text>
-        <Text color={colors.textSecondary} style={styles.message}>
-          {message}
-        </Text>
+        <Text color={colors.textSecondary}>{message}</Text>
+      </ScrollView>
+      <View style={styles.buttons}>
         <ButtonRow>
           <Button
             variant="secondary"
@@ -53,7 +55,7 @@ function ConfirmationDialog({
             onPress={() => onAnswer(true)}
           />
         </ButtonRow>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -87,6 +89,6 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', padding: SPACING.lg },
   dialog: { width: '100%', maxWidth: 400, borderRadius: RADIUS.xl },
-  content: { gap: SPACING.sm, padding: 20 },
-  message: { marginBottom: SPACING.md },
+  content: { gap: SPACING.sm, padding: DIALOG_PADDING, paddingBottom: SPACING.sm },
+  buttons: { padding: DIALOG_PADDING, paddingTop: SPACING.md },
 });

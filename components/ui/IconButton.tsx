@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import type { Tone } from '@/constants/colors';
-import { DISABLED_OPACITY, RADIUS, SIZES } from '@/constants/layout';
+import { RADIUS, SIZES } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import type { IconName } from './Icon';
 
 interface IconButtonProps {
   icon: IconName;
@@ -17,28 +17,30 @@ interface IconButtonProps {
 
 export function IconButton({
   icon,
+  accessibilityLabel,
+  onPress,
   variant = 'plain',
   tone,
-  ...touchableProps
+  isDisabled = false,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = colors.tones[tone ?? 'primary'];
-  const { content, fill } = {
-    plain: { content: tone ? foreground : colors.text, fill: undefined },
-    tinted: { content: foreground, fill: background },
-    filled: { content: colors.background, fill: foreground },
+  const variantColors = {
+    plain: { iconColor: tone ? foreground : colors.text },
+    tinted: { iconColor: foreground, containerColor: background },
+    filled: { iconColor: colors.background, containerColor: foreground },
   }[variant];
   return (
-    <Touchable
-      {...touchableProps}
-      style={[
-        styles.button,
-        { backgroundColor: fill },
-        touchableProps.isDisabled && styles.disabled,
-      ]}
-    >
-      <Icon name={icon} size={22} color={content} />
-    </Touchable>
+    <PaperIconButton
+      {...variantColors}
+      icon={icon}
+      size={22}
+      accessibilityLabel={accessibilityLabel}
+      disabled={isDisabled}
+      rippleColor={colors.ripple}
+      onPress={() => void onPress()}
+      style={styles.button}
+    />
   );
 }
 
@@ -46,9 +48,7 @@ const styles = StyleSheet.create({
   button: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
     borderRadius: RADIUS.full,
   },
-  disabled: { opacity: DISABLED_OPACITY },
 });

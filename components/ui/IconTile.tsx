@@ -14,8 +14,13 @@ export const CHANNEL_ICONS: Record<Channel, IconName> = {
 
 interface IconTileProps {
   icon: IconName;
-  tone?: Tone;
+  /** `hero` is for a tile on the hero panel. */
+  tone?: Tone | 'hero';
   size?: number;
+}
+
+export function getTileShape(size: number): Record<'width' | 'height' | 'borderRadius', number> {
+  return { width: size, height: size, borderRadius: size * 0.29 };
 }
 
 export function IconTile({
@@ -23,10 +28,11 @@ export function IconTile({
   tone = 'primary',
   size = SIZES.iconTile,
 }: IconTileProps): ReactNode {
-  const { foreground, background } = useTheme().colors.tones[tone];
-  const shape = { width: size, height: size, borderRadius: size * 0.29 };
+  const { colors } = useTheme();
+  const { foreground, background } =
+    tone === 'hero' ? { foreground: colors.hero, background: colors.onHero } : colors.tones[tone];
   return (
-    <View style={[styles.tile, shape, { backgroundColor: background }]}>
+    <View style={[styles.tile, getTileShape(size), { backgroundColor: background }]}>
       <Icon name={icon} size={Math.round(size * 0.52)} color={foreground} />
     </View>
   );

@@ -18,6 +18,7 @@ export interface RowContentProps {
   value?: string;
   /** Must not be interactive. */
   trailing?: ReactNode;
+  /** With 1, the title is also truncated to keep the badge on its line. */
   titleLineCount?: number;
   isDestructive?: boolean;
 }
@@ -35,12 +36,13 @@ export function RowContent({
   isDestructive = false,
 }: RowContentProps): ReactNode {
   const { colors, isLargeText } = useTheme();
+  const isSingleLine = titleLineCount === 1 && !isLargeText;
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
       <View style={[styles.body, isLargeText && styles.wrappingBody]}>
         <View style={isLargeText ? styles.wideTexts : styles.texts}>
-          <View style={styles.titleLine}>
+          <View style={[styles.titleLine, isSingleLine && styles.singleLine]}>
             <Text
               variant="bodyStrong"
               color={isDestructive ? colors.tones.danger.foreground : colors.text}
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
   // An icon still fits beside the texts; anything wider moves below them.
   wideTexts: { flexGrow: 1, flexShrink: 1, flexBasis: '80%' },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  title: { maxWidth: '100%' },
+  singleLine: { flexWrap: 'nowrap' },
+  title: { flexShrink: 1, maxWidth: '100%' },
   value: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -41,7 +41,7 @@ export function ScreenList<Item>(
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       initialNumToRender={12}
-      windowSize={9}
+      windowSize={5}
       {...listProps}
       contentContainerStyle={[styles.content, listProps.contentContainerStyle]}
     />

@@ -23,7 +23,9 @@ export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
   role = 'tab',
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  // Every value to choose from stays in view, while a long list of tabs can scroll.
+  const isWrapped = isLargeText && role === 'radio';
   const scrollView = useRef<ScrollView>(null);
   const [trackWidth, setTrackWidth] = useState(0);
   const [centers, setCenters] = useState<Partial<Record<Value, number>>>({});
@@ -35,6 +37,50 @@ export function SegmentedControl<Value extends string | number>({
   }, [selectedCenter, trackWidth]);
 
   const selectedStyle = { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` };
+  const segments = (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={accessibilityLabel}
+      style={[styles.segments, isWrapped && styles.wrappedSegments]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            aria-selected={role === 'tab' ? isSelected : undefined}
+            aria-checked={role === 'radio' ? isSelected : undefined}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCenters((previousCenters) => ({
+                ...previousCenters,
+                [option.value]: layout.x + layout.width / 2,
+              }))
+            }
+            style={[
+              styles.segment,
+              isWrapped && styles.wrappedSegment,
+              isSelected && selectedStyle,
+            ]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? colors.text : colors.textSecondary}
+              numberOfLines={1}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+
+  if (isWrapped) {
+    return <View style={[styles.wrappedTrack, { backgroundColor: colors.inset }]}>{segments}</View>;
+  }
   return (
     <View
       onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
@@ -47,37 +93,7 @@ export function SegmentedControl<Value extends string | number>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <View
-          role={role === 'tab' ? 'tablist' : 'radiogroup'}
-          aria-label={accessibilityLabel}
-          style={styles.segments}
-        >
-          {options.map((option) => {
-            const isSelected = option.value === value;
-            return (
-              <Touchable
-                key={option.value}
-                role={role}
-                aria-selected={role === 'tab' ? isSelected : undefined}
-                aria-checked={role === 'radio' ? isSelected : undefined}
-                hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
-                onPress={() => onChange(option.value)}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setCenters((known) => ({ ...known, [option.value]: layout.x + layout.width / 2 }))
-                }
-                style={[styles.segment, isSelected && selectedStyle]}
-              >
-                <Text
-                  variant="label"
-                  color={isSelected ? colors.text : colors.textSecondary}
-                  numberOfLines={1}
-                >
-                  {option.label}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </View>
+        {segments}
       </ScrollView>
     </View>
   );
@@ -87,6 +103,9 @@ const styles = StyleSheet.create({
   track: { borderRadius: RADIUS.full, overflow: 'hidden' },
   scrollContent: { flexGrow: 1 },
   segments: { flexGrow: 1, flexDirection: 'row', padding: TRACK_PADDING },
+  wrappedTrack: { borderRadius: RADIUS.xl },
+  wrappedSegments: { flexWrap: 'wrap' },
+  wrappedSegment: { minWidth: '50%', maxWidth: '100%' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -36,9 +36,11 @@ export function Stepper({
         isDisabled={value <= range.min}
         onPress={() => onChange(Math.max(range.min, value - step))}
       />
-      <Text variant="label" aria-live="polite" style={styles.value}>
-        {valueText}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="label" style={styles.value}>
+          {valueText}
+        </Text>
+      </View>
       <IconButton
         icon="add"
         tone="primary"

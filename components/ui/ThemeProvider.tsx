@@ -1,5 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
@@ -10,13 +9,14 @@ import {
 } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
 import { FONT_FAMILIES, LARGE_FONT_SCALE } from '@/constants/typography';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
 import { useSystemSetting } from '@/hooks/useSystemSetting';
 import { ThemeContext, type Theme } from '@/hooks/useTheme';
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, size, color }) => <Ionicons name={name as IconName} size={size} color={color} />,
+  icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
 };
 
 // Each weight is its own font family, so a font weight would make Android embolden it again.
@@ -47,10 +47,13 @@ function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
 }
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const { display } = useRuntime().ports;
   const appearance = useAppSelector((state) => state.settings.appearance);
   const systemScheme = useColorScheme();
-  const fontScale = useSystemSetting(({ display }) => display.getFontScale());
+  const fontScale = useSystemSetting(() => display.getFontScale());
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+
+  useEffect(() => display.setAppearance(appearance), [display, appearance]);
 
   const theme = useMemo(
     (): Theme => ({

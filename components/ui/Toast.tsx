@@ -23,13 +23,13 @@ interface ToastContent {
 }
 
 export function showToast(content: ToastContent): void {
-  const needsTime =
+  const isLongLived =
     content.action !== undefined || content.tone === 'warning' || content.tone === 'danger';
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({
     type: 'message',
     props: content,
-    visibilityTime: needsTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: isLongLived ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
 

@@ -20,6 +20,7 @@ export { Sheet } from './Sheet';
 export { SkeletonList } from './SkeletonList';
 export { SliderRow } from './SliderRow';
 export { Stepper } from './Stepper';
+export { SuccessMark } from './SuccessMark';
 export { Switch } from './Switch';
 export { Text } from './Text';
 export { FieldError, FramedInput, TextField } from './TextField';

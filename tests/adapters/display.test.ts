@@ -1,4 +1,5 @@
 import { getCalendars, type Calendar } from 'expo-localization';
+import { Appearance } from 'react-native';
 import { createDisplay } from '@/adapters/display';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
@@ -16,4 +17,15 @@ test('converts the first weekday so that Sunday is 0', () => {
     firstWeekday: 0,
     uses24HourClock: false,
   });
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('the %s appearance sets the %s colour scheme', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createDisplay().setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

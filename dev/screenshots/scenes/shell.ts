@@ -1,3 +1,5 @@
+import { INCOMING_CALL } from '@/dev/sample/notifications';
+import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
 import type { Scene } from '@/dev/screenshots/scene';
 
 export const scenes: Scene[] = [
@@ -10,5 +12,24 @@ export const scenes: Scene[] = [
       await evaluate((app) => app.restartProcess());
       await page.getByRole('button', { name: 'Try again' }).waitFor();
     },
+  },
+  {
+    name: 'screen-failed',
+    route: '/',
+    steps: async ({ page, evaluate, errors }) => {
+      await evaluate((app) =>
+        Object.assign(app.runtime.ports.device, { getProcessInfo: undefined }),
+      );
+      await page.getByRole('button', { name: /^Health/ }).click();
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
+      // React reports the injected error, which is this scene's subject and not its failure.
+      errors.length = 0;
+    },
+  },
+  {
+    name: 'stop-bar',
+    route: '/schedule',
+    options: TYPICAL_SAMPLE,
+    steps: ({ postNotification }) => postNotification(INCOMING_CALL),
   },
 ];

@@ -38,3 +38,26 @@ test('the Stop bar stays while a reminder is pending', async () => {
 
   expect(screen.getByText('Repeats until you see it')).toBeOnTheScreen();
 });
+
+describe('for an alert in the background', () => {
+  async function alertInBackground() {
+    const app = await renderApp({ settings });
+    await app.act(() => app.phone.closeApp());
+    await app.postNotification({ packageName: glucose.packageName });
+    return app;
+  }
+
+  test('the Stop bar is not rendered', async () => {
+    await alertInBackground();
+
+    expect(screen.queryByRole('button', { name: 'Stop alerts' })).toBeNull();
+  });
+
+  test('the Stop bar is shown on resume', async () => {
+    const app = await alertInBackground();
+
+    await app.act(() => app.phone.openApp());
+
+    expect(screen.getByRole('button', { name: 'Stop alerts' })).toBeOnTheScreen();
+  });
+});
