@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, ListRow, Section, type IconName } from '@/components/ui';
+import { Badge, Card, ListRow, Section, SuccessMark, type IconName } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
+import { useRecentTimeFormat } from '@/hooks/useRecentTimeFormat';
 import { useAppSelector } from '@/hooks/useStore';
 import { listComponentChecks, type ComponentCheck } from '@/lib/health/status';
-import { SuccessMark } from './SuccessMark';
-import { useRecentTimeFormat } from './useRecentTimeFormat';
-
-const JUST_NOW_MS = 60_000;
+import { MINUTE_MS } from '@/lib/schedule/interval';
 
 const COMPONENT_ICONS: Record<ComponentCheck['component'], IconName> = {
   listener: 'notifications',
@@ -26,7 +24,7 @@ export function ChecksSection(): ReactNode {
 
   function describeConfirmation({ state, confirmedAt }: ComponentCheck): string {
     if (confirmedAt === null) return t('health.checks.neverConfirmed');
-    const isJustNow = state === 'confirmed' && now - confirmedAt < JUST_NOW_MS;
+    const isJustNow = state === 'confirmed' && now - confirmedAt < MINUTE_MS;
     if (isJustNow) return t('health.checks.confirmedJustNow');
     return t('health.checks.lastConfirmed', { time: formatRecentTime(confirmedAt) });
   }

@@ -12,7 +12,7 @@ const DOT_SIZE = 10;
 
 export function HealthPill(): ReactNode {
   const { t } = useTranslation();
-  const { status, problem, warnings } = useHealthSummary();
+  const { status, problem, warningCount } = useHealthSummary();
   const { foreground, background } = useTheme().colors.tones[STATUS_TONES[status]];
 
   function getLabel(): string {
@@ -21,7 +21,7 @@ export function HealthPill(): ReactNode {
     }
     if (status === 'red') return t('health.pill.atRisk');
     if (status === 'amber') return t('health.pill.amber');
-    if (warnings.length > 0) return t('health.pill.warnings', { count: warnings.length });
+    if (warningCount > 0) return t('health.pill.warnings', { count: warningCount });
     return t('health.pill.green');
   }
 

@@ -8,12 +8,15 @@ import { ManufacturerSection } from './ManufacturerSection';
 import { PhoneSection } from './PhoneSection';
 import { SelfTestSection } from './SelfTestSection';
 import { StatusBanner } from './StatusBanner';
+import { useRecentExitTime } from './useRecentExitTime';
 import { WarningsSection } from './WarningsSection';
 
 export function HealthScreen(): ReactNode {
   const { t } = useTranslation();
   const { health } = useRuntime().services;
   const [isChecking, setIsChecking] = useState(false);
+  const exitTime = useRecentExitTime();
+  const manufacturerSection = <ManufacturerSection exitTime={exitTime} />;
 
   async function handleRunChecks(): Promise<void> {
     setIsChecking(true);
@@ -41,10 +44,11 @@ export function HealthScreen(): ReactNode {
       <StatusBanner onRunChecks={handleRunChecks} />
       <RestrictedSettingsNotice />
       <WarningsSection />
+      {exitTime !== null && manufacturerSection}
       <ChecksSection />
       <PhoneSection />
       <SelfTestSection />
-      <ManufacturerSection />
+      {exitTime === null && manufacturerSection}
     </Screen>
   );
 }

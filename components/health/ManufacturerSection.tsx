@@ -1,15 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, Footnote, Panel, Section, Text } from '@/components/ui';
+import { Badge, Button, Footnote, Notice, Panel, Section, Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
+import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { findRestrictiveManufacturer } from '@/lib/health/manufacturer';
-import { useDeviceSettings } from './useDeviceSettings';
 
-export function ManufacturerSection(): ReactNode {
+interface ManufacturerSectionProps {
+  /** When the phone last closed Beckon, or null if it has not done so recently. */
+  exitTime: number | null;
+}
+
+export function ManufacturerSection({ exitTime }: ManufacturerSectionProps): ReactNode {
   const { t } = useTranslation();
   const { openSettingsPage } = useDeviceSettings();
+  const { formatTime } = useTimeFormat();
   const manufacturer = useAppSelector(({ device }) =>
     findRestrictiveManufacturer(device.manufacturer),
   );
@@ -20,7 +27,15 @@ export function ManufacturerSection(): ReactNode {
   return (
     <Section title={t('health.manufacturer.title', { name })}>
       <Panel tone="plain">
-        <Text variant="secondary">{t('health.manufacturer.intro')}</Text>
+        {exitTime === null ? (
+          <Text variant="secondary">{t('health.manufacturer.intro')}</Text>
+        ) : (
+          <Notice
+            tone="warning"
+            title={t('health.manufacturer.closed', { time: formatTime(exitTime) })}
+            message={t('health.manufacturer.intro')}
+          />
+        )}
         {steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
             <Badge label={String(index + 1)} />

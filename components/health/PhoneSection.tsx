@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, ChannelIcon, Footnote, ListRow, Section } from '@/components/ui';
+import { Badge, Card, ChannelIcon, Footnote, ListRow, Section, SuccessMark } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { SuccessMark } from './SuccessMark';
 
 interface HardwareRowProps {
   channel: 'flash' | 'vibration';

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Panel, Section, Text } from '@/components/ui';
+import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
 import { REQUIRED_PERMISSIONS } from '@/lib/health/permissions';
 import type { SelfTestResult } from '@/services/health/selfTest';
-import { useDeviceSettings } from './useDeviceSettings';
+
+type SelfTestState = SelfTestResult | { status: 'idle' | 'running' };
 
 function PassedNotice({ delayMs }: { delayMs: number }): ReactNode {
   const { t } = useTranslation();
@@ -49,22 +51,22 @@ function TimeoutNotice({ onFix }: { onFix(): void }): ReactNode {
 export function SelfTestSection(): ReactNode {
   const { t } = useTranslation();
   const { health } = useRuntime().services;
-  const [test, setTest] = useState<SelfTestResult | { status: 'idle' | 'running' }>({
-    status: 'idle',
-  });
+  const [testState, setTestState] = useState<SelfTestState>({ status: 'idle' });
 
   function handleRun(): void {
-    setTest({ status: 'running' });
-    health.runSelfTest().then(setTest, () => setTest({ status: 'timedOut' }));
+    setTestState({ status: 'running' });
+    health.runSelfTest().then(setTestState, () => setTestState({ status: 'timedOut' }));
   }
 
-  const isRunning = test.status === 'running';
+  const isRunning = testState.status === 'running';
   return (
     <Section title={t('health.selfTest.title')}>
       <Panel>
         <Text variant="secondary">{t('health.selfTest.description')}</Text>
-        {test.status === 'passed' && <PassedNotice delayMs={test.delayMs} />}
-        {test.status === 'timedOut' && <TimeoutNotice onFix={() => setTest({ status: 'idle' })} />}
+        {testState.status === 'passed' && <PassedNotice delayMs={testState.delayMs} />}
+        {testState.status === 'timedOut' && (
+          <TimeoutNotice onFix={() => setTestState({ status: 'idle' })} />
+        )}
         <Button
           variant="outline"
           icon="play"

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
+import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useNow } from '@/hooks/useNow';
+import { useRecentTimeFormat } from '@/hooks/useRecentTimeFormat';
 import { useAppSelector } from '@/hooks/useStore';
 import type { HealthProblem } from '@/lib/health/schema';
-import { useDeviceSettings } from './useDeviceSettings';
 import { STATUS_TONES, useHealthSummary } from './useHealthSummary';
-import { useRecentTimeFormat } from './useRecentTimeFormat';
 
 interface StatusBannerProps {
   onRunChecks(): void;
@@ -39,13 +39,13 @@ function ProblemBanner({
 
 export function StatusBanner({ onRunChecks }: StatusBannerProps): ReactNode {
   const { t } = useTranslation();
-  const { status, problem, warnings } = useHealthSummary();
+  const { status, problem, warningCount } = useHealthSummary();
   if (problem !== null) return <ProblemBanner problem={problem} onRunChecks={onRunChecks} />;
-  const variant = status === 'amber' ? 'amber' : warnings.length > 0 ? 'warnings' : 'green';
+  const variant = status === 'amber' ? 'amber' : warningCount > 0 ? 'warnings' : 'green';
   return (
     <Banner
       tone={STATUS_TONES[status]}
-      title={t(`health.banner.${variant}.title`, { count: warnings.length })}
+      title={t(`health.banner.${variant}.title`, { count: warningCount })}
       message={t(`health.banner.${variant}.message`)}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PERMISSION_ICONS } from '@/components/onboarding/permissionIcons';
 import { Card, CHANNEL_ICONS, ListRow, PillButton, Section, type IconName } from '@/components/ui';
+import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Permission } from '@/lib/health/deviceStatus';
@@ -10,7 +11,6 @@ import type { Channel } from '@/lib/patterns/channelPattern';
 import { SELF_TEST_PATTERNS } from '@/lib/patterns/noticePatterns';
 import type { SettingsPage } from '@/ports/alertDevice';
 import { selectHealthWarnings } from '@/store/health';
-import { useDeviceSettings } from './useDeviceSettings';
 
 interface WarningFix {
   icon: IconName;

@@ -3,8 +3,8 @@ import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { HealthProblem } from '@/lib/health/schema';
 import { findHealthProblem, getHealthStatus, type HealthStatus } from '@/lib/health/status';
-import type { HealthWarning } from '@/lib/health/warnings';
 import { selectHealthWarnings } from '@/store/health';
+import { useRecentExitTime } from './useRecentExitTime';
 
 export const STATUS_TONES: Record<HealthStatus, Tone> = {
   green: 'success',
@@ -15,14 +15,15 @@ export const STATUS_TONES: Record<HealthStatus, Tone> = {
 interface HealthSummary {
   status: HealthStatus;
   problem: HealthProblem | null;
-  warnings: HealthWarning[];
+  warningCount: number;
 }
 
 export function useHealthSummary(): HealthSummary {
   const now = useNow();
+  const exitWarningCount = useRecentExitTime() === null ? 0 : 1;
   return {
     status: useAppSelector(({ health, device }) => getHealthStatus(health, device, now)),
     problem: useAppSelector(({ device }) => findHealthProblem(device)),
-    warnings: useAppSelector(selectHealthWarnings),
+    warningCount: useAppSelector(selectHealthWarnings).length + exitWarningCount,
   };
 }

@@ -102,6 +102,7 @@ export const health = {
   manufacturer: {
     title: 'On your {{name}} phone',
     intro: 'This phone can close apps to save battery. These steps keep Beckon running.',
+    closed: 'Beckon was closed at {{time}}',
     action: 'Open App info',
     footnote: 'Menu names vary by model. Check these settings again after a system update.',
     samsung: {

@@ -1,7 +1,7 @@
 import type { Preview } from '@/dev/browser/openPreview';
 import type { Scene } from '@/dev/screenshots/scene';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 
-const MINUTE_MS = 60000;
 const route = '/health';
 
 async function runSelfTest({ page, advanceTime }: Preview): Promise<void> {
@@ -41,6 +41,24 @@ export const scenes: Scene[] = [
       await advanceTime(0);
     },
     isFullHeight: true,
+  },
+  {
+    name: 'closed-by-phone',
+    route,
+    options: { config: { manufacturer: 'samsung' } },
+    steps: async ({ evaluate }) => {
+      await evaluate((app) => app.phone.killProcess('stoppedBySystem'));
+      await evaluate((app) => app.phone.openApp());
+    },
+  },
+  {
+    name: 'service-stopped',
+    route,
+    steps: ({ evaluate }) =>
+      evaluate((app) => {
+        app.phone.configure({ canServiceStart: false });
+        app.phone.stopService();
+      }),
   },
   { name: 'self-test-passed', route, steps: runSelfTest },
   {
