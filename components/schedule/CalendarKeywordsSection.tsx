@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeywordInput } from '@/components/rules/KeywordInput';
@@ -27,7 +26,7 @@ export function CalendarKeywordsSection({
   onDraftChange,
 }: CalendarKeywordsSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { isLocked } = usePremiumGate('calendarTrigger');
+  const { isLocked, openPremium } = usePremiumGate('calendarTrigger');
   const hasKeywords = keywords.length > 0;
 
   return (
@@ -64,7 +63,7 @@ export function CalendarKeywordsSection({
             title={t('schedule.editor.calendarLocked')}
             subtitle={t('schedule.editor.calendarLockedHint')}
             badge={<Badge icon="lock-closed" label={t('common.premium')} />}
-            onPress={() => router.navigate('/premium?feature=calendarTrigger')}
+            onPress={openPremium}
           />
         )}
       </Card>

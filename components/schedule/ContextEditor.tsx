@@ -1,21 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  ChoiceRow,
-  Footnote,
-  goBack,
-  Screen,
-  Section,
-  showToast,
-  Text,
-  TextField,
-} from '@/components/ui';
+import { Button, Footnote, goBack, Screen, showToast, Text, TextField } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { validateContext, type ContextProblems } from '@/lib/schedule/contextDraft';
-import { QUIET_HOURS_MODES, type Context } from '@/lib/schedule/schema';
+import type { Context } from '@/lib/schedule/schema';
 import {
   MAX_KEYWORD_COUNT,
   MAX_KEYWORD_LENGTH,
@@ -25,6 +14,7 @@ import { settingsActions } from '@/store/settings';
 import { CalendarKeywordsSection } from './CalendarKeywordsSection';
 import { ColourPicker } from './ColourPicker';
 import { DeleteContextRow } from './DeleteContextRow';
+import { QuietModeSection } from './QuietModeSection';
 import { TimeTriggersSection } from './TimeTriggersSection';
 
 interface ContextEditorProps {
@@ -86,7 +76,7 @@ export function ContextEditor({ initialContext, isNew }: ContextEditorProps): Re
       ) : (
         <TextField
           label={t('schedule.editor.name')}
-          hint={t('schedule.editor.nameHint')}
+          hint={isNew ? t('schedule.editor.nameHint') : undefined}
           value={draft.name}
           onChangeText={(name) => changeDraft({ name })}
           autoCapitalize="sentences"
@@ -112,19 +102,10 @@ export function ContextEditor({ initialContext, isNew }: ContextEditorProps): Re
           />
         </>
       )}
-      <Section title={t('schedule.editor.quietTitle')}>
-        <Card role="radiogroup" accessibilityLabel={t('schedule.editor.quietTitle')}>
-          {QUIET_HOURS_MODES.map((mode) => (
-            <ChoiceRow
-              key={mode}
-              title={t(`schedule.editor.quietModes.${mode}.title`)}
-              subtitle={t(`schedule.editor.quietModes.${mode}.subtitle`)}
-              isSelected={draft.quietHoursMode === mode}
-              onPress={() => changeDraft({ quietHoursMode: mode })}
-            />
-          ))}
-        </Card>
-      </Section>
+      <QuietModeSection
+        value={draft.quietHoursMode}
+        onChange={(quietHoursMode) => changeDraft({ quietHoursMode })}
+      />
       <Footnote message={t('schedule.editor.routingNote')} />
       {!isNew && !draft.isDefault && (
         <DeleteContextRow context={initialContext} onDeleted={closeEditor} />

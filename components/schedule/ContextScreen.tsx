@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, goBack, Screen } from '@/components/ui';
@@ -10,7 +10,7 @@ import { ContextEditor } from './ContextEditor';
 
 function ContextLoader({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const { isLocked } = usePremiumGate('context');
+  const { isLocked, openPremium } = usePremiumGate('context');
   const contexts = useAppSelector((state) => state.settings.contexts);
   const isNew = id === 'new';
   // Read once, so that the editor stays on screen while it slides out after a deletion.
@@ -37,10 +37,7 @@ function ContextLoader({ id }: { id: string }): ReactNode {
           icon="lock-closed"
           title={t('schedule.editor.lockedTitle')}
           message={t('schedule.contexts.intro')}
-          action={{
-            label: t('schedule.editor.seePremium'),
-            onPress: () => router.navigate('/premium?feature=context'),
-          }}
+          action={{ label: t('schedule.editor.seePremium'), onPress: openPremium }}
         />
       </Screen>
     );

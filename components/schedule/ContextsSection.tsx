@@ -7,8 +7,9 @@ import { hasCalendarKeywords } from '@/lib/schedule/calendarIntervals';
 import type { Context } from '@/lib/schedule/schema';
 import { ContextIcon } from './ContextIcon';
 import { CreateContextRow } from './CreateContextRow';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { PermissionNotice } from './PermissionNotice';
-import { useSpanFormat } from './useScheduleFormat';
+import { useSpanFormat } from './useSpanFormat';
 
 const MAX_SUMMARY_ITEM_COUNT = 2;
 
@@ -70,6 +71,7 @@ export function ContextsSection(): ReactNode {
         ))}
         <CreateContextRow />
       </Card>
+      <ExactAlarmNotice />
       {contexts.length > 1 ? (
         <Footnote message={t('schedule.contexts.priorityNote')} />
       ) : (

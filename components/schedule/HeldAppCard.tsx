@@ -86,7 +86,7 @@ export function HeldAppCard({ app, now }: { app: HeldApp; now: number }): ReactN
         <Button
           variant="text"
           label={t('schedule.missed.earlier', { count: unlistedCount })}
-          onPress={() => router.navigate('/activity')}
+          onPress={() => router.dismissTo('/activity')}
         />
       )}
     </Card>

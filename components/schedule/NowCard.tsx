@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { NowStats } from './NowStats';
 import { QuietControls } from './QuietControls';
 import { SwitchContextSheet } from './SwitchContextSheet';
-import { useUpcomingFormat } from './useScheduleFormat';
+import { useUpcomingFormat } from './useUpcomingFormat';
 
 export function NowCard(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function NowCard(): ReactNode {
           <Text variant="secondary" color={colors.onHeroSecondary}>
             {t('schedule.now.heading')}
           </Text>
-          <Text variant="title" color={colors.onHero} numberOfLines={2}>
+          <Text variant={isLargeText ? 'heading' : 'title'} role="heading" color={colors.onHero}>
             {contextName}
           </Text>
           <Text variant="secondary" color={colors.onHeroSecondary}>

@@ -11,7 +11,7 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { countHeldAlerts } from '@/lib/schedule/heldApp';
 import { getLocalTime } from '@/lib/schedule/localTime';
 import { useHeldApps } from './useHeldApps';
-import { useUpcomingFormat } from './useScheduleFormat';
+import { useUpcomingFormat } from './useUpcomingFormat';
 
 interface StatText {
   value: string;

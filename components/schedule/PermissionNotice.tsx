@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeviceSettings } from '@/components/health/useDeviceSettings';
 import { Notice } from '@/components/ui';
+import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useAppSelector } from '@/hooks/useStore';
 
 /** A warning with its fix while `permission` is missing, and nothing once it is granted. */

@@ -8,13 +8,13 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { scheduleActions } from '@/store/schedule';
 import { QuietUntilSheet } from './QuietUntilSheet';
-import { useUpcomingFormat } from './useScheduleFormat';
+import { useUpcomingFormat } from './useUpcomingFormat';
 
 function StatusLine({ icon, message }: { icon: IconName; message: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-live="polite" style={styles.statusLine}>
-      <Icon name={icon} size={18} color={colors.onHeroSecondary} />
+      <Icon isInline name={icon} size={18} color={colors.onHeroSecondary} />
       <Text variant="secondary" color={colors.onHero} style={styles.statusText}>
         {message}
       </Text>

@@ -8,7 +8,7 @@ import type { QuietHours } from '@/lib/schedule/schema';
 import type { ClockSpan } from '@/lib/schedule/weeklySpans';
 import { settingsActions } from '@/store/settings';
 import { SpanFields } from './SpanFields';
-import { useSpanFormat } from './useScheduleFormat';
+import { useSpanFormat } from './useSpanFormat';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface QuietDaySheetProps {

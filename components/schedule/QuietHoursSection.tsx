@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Footnote, SwitchRow } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { settingsActions } from '@/store/settings';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { QuietWeek } from './QuietWeek';
 
 export function QuietHoursSection(): ReactNode {
@@ -13,6 +14,7 @@ export function QuietHoursSection(): ReactNode {
   return (
     <>
       <QuietWeek />
+      <ExactAlarmNotice />
       <Card>
         <SwitchRow
           icon="remove-circle"

@@ -14,7 +14,7 @@ import { getContinuedEnd, listQuietMinutes } from '@/lib/schedule/weekLayout';
 import { settingsActions } from '@/store/settings';
 import { DayAxis, DayBar } from './DayBar';
 import { QuietDaySheet } from './QuietDaySheet';
-import { useSpanFormat } from './useScheduleFormat';
+import { useSpanFormat } from './useSpanFormat';
 
 const DAY_NAME_WIDTH = 50;
 const SWITCH_COLUMN_WIDTH = SIZES.touchTarget + SIZES.rowPadding;
@@ -75,11 +75,13 @@ export function QuietWeek(): ReactNode {
   const [editedWeekday, setEditedWeekday] = useState<number | null>(null);
   const editedDay = quietHours.find(({ weekday }) => weekday === editedWeekday);
   const days = weekdays.flatMap((weekday) => quietHours[weekday] ?? []);
+  const isWeekOff = days.every(({ enabled }) => !enabled);
   const currentWeekday = getLocalTime(now, zone).weekday;
   const currentMinute = parseClockTime(getClockTime(now, zone));
 
   function describeDay(day: QuietHours): string {
     if (day.enabled) return formatSpan(day);
+    if (isWeekOff && day.weekday === weekdays[0]) return t('schedule.quietHours.offPrompt');
     const continuedEnd = getContinuedEnd(quietHours, day.weekday);
     if (continuedEnd === null) return t('common.off');
     return t('schedule.quietHours.offAfter', { time: formatClockTime(continuedEnd) });

@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl, TabScreen } from '@/components/ui';
-import { useAppSelector } from '@/hooks/useStore';
 import { ContextsSection } from './ContextsSection';
-import { PermissionNotice } from './PermissionNotice';
 import { QuietHoursSection } from './QuietHoursSection';
 
 const SECTIONS = ['quietHours', 'contexts'] as const;
@@ -12,7 +10,6 @@ type ScheduleSection = (typeof SECTIONS)[number];
 export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState<ScheduleSection>('quietHours');
-  const needsAlarm = useAppSelector((state) => state.currentSchedule.nextBoundaryAt !== null);
 
   return (
     <TabScreen title={t('schedule.title')}>
@@ -22,7 +19,6 @@ export function ScheduleScreen(): ReactNode {
         value={section}
         onChange={setSection}
       />
-      {needsAlarm && <PermissionNotice permission="exactAlarms" />}
       {section === 'quietHours' ? <QuietHoursSection /> : <ContextsSection />}
     </TabScreen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceRow, Sheet, Text } from '@/components/ui';
+import { Badge, Card, ChoiceRow, Sheet, Text } from '@/components/ui';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { scheduleActions } from '@/store/schedule';
@@ -13,6 +13,7 @@ export function SwitchContextSheet({ onClose }: { onClose(): void }): ReactNode 
   const { scheduler } = useRuntime().services;
   const contexts = useAppSelector((state) => state.settings.contexts);
   const manualOverride = useAppSelector((state) => state.schedule.overrides.manualOverride);
+  const activeContextId = useAppSelector((state) => state.currentSchedule.contextId);
   const hasChoice = contexts.length > 1;
 
   function followSchedule(): void {
@@ -45,6 +46,11 @@ export function SwitchContextSheet({ onClose }: { onClose(): void }): ReactNode 
               key={context.id}
               leading={<ContextIcon context={context} />}
               title={context.name}
+              badge={
+                context.id === activeContextId && (
+                  <Badge tone="success" label={t('schedule.contexts.active')} />
+                )
+              }
               isSelected={manualOverride?.contextId === context.id}
               onPress={() => selectContext(context.id)}
             />

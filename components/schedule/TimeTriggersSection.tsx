@@ -16,7 +16,7 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { NEW_TIME_TRIGGER } from '@/lib/schedule/contextDraft';
 import { MAX_TIME_TRIGGER_COUNT, type TimeTrigger } from '@/lib/schedule/schema';
 import { SpanFields } from './SpanFields';
-import { useSpanFormat } from './useScheduleFormat';
+import { useSpanFormat } from './useSpanFormat';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface TriggerPanelProps {

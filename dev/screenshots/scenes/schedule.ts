@@ -1,3 +1,4 @@
+import type { Preview } from '@/dev/browser/openPreview';
 import { buildDailyQuietHours, buildSettings } from '@/dev/buildSettings';
 import { SAMPLE_APPS } from '@/dev/sample/apps';
 import { buildLargeSample } from '@/dev/sample/largeSample';
@@ -5,6 +6,7 @@ import { LONG_NAMES_SAMPLE } from '@/dev/sample/longNamesSample';
 import { buildMessage, MISSED_CALL } from '@/dev/sample/notifications';
 import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
 import type { Scene } from '@/dev/screenshots/scene';
+import { typeWithKeyboard } from '@/dev/screenshots/typeWithKeyboard';
 import type { SimulatedAppOptions } from '@/dev/simulatedApp';
 import { PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
 
@@ -27,8 +29,9 @@ function createPressSteps(name: string): Scene['steps'] {
   return ({ page }) => page.getByRole('button', { name }).click();
 }
 
-const openContexts: Scene['steps'] = ({ page }) =>
-  page.getByRole('tab', { name: 'Contexts' }).click();
+function openContexts({ page }: Preview): Promise<void> {
+  return page.getByRole('tab', { name: 'Contexts' }).click();
+}
 
 export const scenes: Scene[] = [
   { name: 'quiet-hours', route: '/schedule', options: TYPICAL_SAMPLE, isFullHeight: true },
@@ -41,6 +44,7 @@ export const scenes: Scene[] = [
       permissions: { exactAlarms: false },
       config: { uses24HourClock: false, firstWeekday: 0 },
     },
+    isFullHeight: true,
   },
   {
     name: 'quiet-hours-copy',
@@ -56,6 +60,12 @@ export const scenes: Scene[] = [
   { name: 'contexts-inactive', route: '/schedule', options: WITHOUT_CALENDAR, steps: openContexts },
   { name: 'contexts-long', route: '/schedule', options: LONG_NAMES_SAMPLE, steps: openContexts },
   { name: 'editor', route: '/contexts/work', options: TYPICAL_SAMPLE, isFullHeight: true },
+  {
+    name: 'editor-never-quiet',
+    route: '/contexts/night-shift',
+    options: TYPICAL_SAMPLE,
+    isFullHeight: true,
+  },
   { name: 'editor-default', route: '/contexts/default' },
   {
     name: 'editor-errors',
@@ -78,9 +88,31 @@ export const scenes: Scene[] = [
     options: { ...WITHOUT_CALENDAR, ...FREE_PLAN },
     isFullHeight: true,
   },
+  {
+    name: 'editor-keyboard',
+    route: '/contexts/work',
+    options: TYPICAL_SAMPLE,
+    steps: ({ page }) => typeWithKeyboard(page.getByLabel('Word to look for'), 'rota'),
+  },
+  {
+    name: 'editor-discard',
+    route: '/schedule',
+    async steps(preview) {
+      const { page } = preview;
+      await openContexts(preview);
+      await page.getByRole('button', { name: 'Create context' }).click();
+      await page.getByLabel('Name').fill('Night shift');
+      await page.getByRole('button', { name: 'Back' }).click();
+    },
+  },
   { name: 'editor-locked', route: '/contexts/new', options: FREE_PLAN },
   { name: 'editor-not-found', route: '/contexts/deleted' },
   { name: 'now-quiet', route: '/', options: { ...AT_NIGHT, config: { uses24HourClock: false } } },
+  {
+    name: 'now-do-not-disturb',
+    route: '/',
+    options: { ...TYPICAL_SAMPLE, config: { isDndOn: true } },
+  },
   {
     name: 'now-skipped',
     route: '/',

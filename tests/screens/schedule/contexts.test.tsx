@@ -119,9 +119,26 @@ describe('editor', () => {
     expect(screen.getByRole('alert', { name: /Choose at least one day/ })).toBeOnTheScreen();
   });
 
+  test('says that Do Not Disturb still applies to a context that is never quiet', async () => {
+    const app = await renderEditor(/^Work/);
+
+    await pressControl(app, /Never quiet/, 'radio');
+
+    expect(screen.getByText(/Do Not Disturb still holds alerts/)).toBeOnTheScreen();
+  });
+
   test('asks before discarding changes', async () => {
     const app = await renderEditor(/^Work/);
     typeText('Name', 'Office');
+
+    await pressControl(app, 'Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('asks before discarding a keyword that was typed and not added', async () => {
+    const app = await renderEditor(/^Work/);
+    typeText('Word to look for', 'review');
 
     await pressControl(app, 'Back');
 

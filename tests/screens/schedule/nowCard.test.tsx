@@ -26,6 +26,14 @@ test('names the day of an end that is more than 24 hours away', async () => {
   expect(screen.getByText('Until Mon 09:00')).toBeOnTheScreen();
 });
 
+test('the switch sheet marks the context that the schedule chose', async () => {
+  const app = await renderHome('Mon 12:00', CONTEXTS);
+
+  await pressControl(app, 'Switch context');
+
+  expect(screen.getByRole('radio', { name: /^Work/ })).toHaveTextContent(/Active/);
+});
+
 test('switches to a context by hand', async () => {
   const app = await renderHome('Mon 12:00', CONTEXTS);
 

@@ -19,6 +19,12 @@ test('an overnight span is described on its own day and on the next', async () =
   expect(screen.getByRole('button', { name: 'Tue, Off after 06:30' })).toBeOnTheScreen();
 });
 
+test('a week without quiet hours says how to set them', async () => {
+  await renderApp({ route: '/schedule' });
+
+  expect(screen.getByRole('button', { name: 'Mon, Off. Tap to set times.' })).toBeOnTheScreen();
+});
+
 test("the rows start on the device's first weekday", async () => {
   await renderQuietHours({ config: { firstWeekday: 0 } });
 
