@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppIcon, Card, Chip, ChoiceRow, Sheet } from '@/components/ui';
+import { AppIcon, CardSlice, Chip, ChoiceRow, ScreenList, Sheet } from '@/components/ui';
 import { SIZES } from '@/constants/layout';
 import type { LoggedApp } from '@/lib/activity/filterEntries';
 
@@ -31,25 +31,38 @@ export function AppFilter({ apps, selectedPackage, onChange }: AppFilterProps): 
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('activity.appFilter.title')} onClose={() => setIsOpen(false)}>
-          <Card role="radiogroup" aria-label={t('activity.appFilter.title')}>
-            <ChoiceRow
-              icon="apps"
-              title={t('activity.appFilter.all')}
-              isSelected={selectedPackage === null}
-              onPress={() => handleSelect(null)}
-            />
-            {apps.map(({ packageName, label }) => (
-              <ChoiceRow
-                key={packageName}
-                leading={<AppIcon packageName={packageName} size={SIZES.iconTile} />}
-                title={label}
-                titleLineCount={2}
-                isSelected={packageName === selectedPackage}
-                onPress={() => handleSelect(packageName)}
-              />
-            ))}
-          </Card>
+        <Sheet
+          title={t('activity.appFilter.title')}
+          isScrollable={false}
+          onClose={() => setIsOpen(false)}
+        >
+          <ScreenList
+            role="radiogroup"
+            accessibilityLabel={t('activity.appFilter.title')}
+            data={apps}
+            keyExtractor={({ packageName }) => packageName}
+            ListHeaderComponent={
+              <CardSlice isFirst isLast={false}>
+                <ChoiceRow
+                  icon="apps"
+                  title={t('activity.appFilter.all')}
+                  isSelected={selectedPackage === null}
+                  onPress={() => handleSelect(null)}
+                />
+              </CardSlice>
+            }
+            renderItem={({ item: { packageName, label }, index }) => (
+              <CardSlice isFirst={false} isLast={index === apps.length - 1}>
+                <ChoiceRow
+                  leading={<AppIcon packageName={packageName} size={SIZES.iconTile} />}
+                  title={label}
+                  titleLineCount={2}
+                  isSelected={packageName === selectedPackage}
+                  onPress={() => handleSelect(packageName)}
+                />
+              </CardSlice>
+            )}
+          />
         </Sheet>
       )}
     </>

@@ -10,9 +10,9 @@ import {
   showToast,
   Text,
 } from '@/components/ui';
+import { useRecentTimeFormat } from '@/hooks/useRecentTimeFormat';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { NotificationEvent } from '@/lib/activity/schema';
 import { URGENCIES, type Urgency } from '@/lib/urgency/urgency';
 import { selectAppRulesByPackage, selectEffectiveRoutingRule } from '@/store/ruleSelectors';
@@ -28,7 +28,8 @@ interface CorrectionSheetProps {
 
 function useSubtitle(event: NotificationEvent, app: string): string {
   const { t } = useTranslation();
-  const time = useTimeFormat().formatTime(event.receivedAt);
+  const formatRecentTime = useRecentTimeFormat();
+  const time = formatRecentTime(event.receivedAt);
   const context = useAppSelector(({ settings }) =>
     settings.contexts.find(({ id }) => id === event.contextId),
   );

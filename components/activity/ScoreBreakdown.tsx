@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { NotificationEvent } from '@/lib/activity/schema';
 import type { ScorePart } from '@/lib/urgency/schema';
-import { roundToHundredths } from '@/lib/urgency/weights';
+import { MIN_SCORES, sumPoints } from '@/lib/urgency/score';
 
 const BAR_WIDTH = { min: 3, max: 72 } as const;
 const DEFAULT_IMPORTANCE = 3;
@@ -51,8 +51,13 @@ function formatScore(score: number): string {
   return (Number.isInteger(score) ? score.toFixed(1) : String(score)).replace('-', '−');
 }
 
-function PartRow(props: { label: string; points: number; maxPoints: number }): ReactNode {
-  const { label, points, maxPoints } = props;
+interface PartRowProps {
+  label: string;
+  points: number;
+  maxPoints: number;
+}
+
+function PartRow({ label, points, maxPoints }: PartRowProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const bar = {
     width: Math.max(BAR_WIDTH.min, (BAR_WIDTH.max * Math.abs(points)) / maxPoints),
@@ -74,11 +79,11 @@ function PartRow(props: { label: string; points: number; maxPoints: number }): R
 export function ScoreBreakdown({ event }: { event: NotificationEvent }): ReactNode {
   const { t } = useTranslation();
   const parts = event.scoreParts.filter(({ kind, points }) => kind !== 'category' || points !== 0);
-  const score = roundToHundredths(parts.reduce((sum, { points }) => sum + points, 0));
+  const score = sumPoints(parts);
   const maxPoints = Math.max(1, ...parts.map(({ points }) => Math.abs(points)));
   const explanation = event.hasCriticalKeyword
     ? t('activity.score.criticalKeyword')
-    : t(`activity.score.bands.${event.urgency}`);
+    : t(`activity.score.bands.${event.urgency}`, MIN_SCORES);
   return (
     <Panel style={styles.panel}>
       {parts.map((part, index) => (

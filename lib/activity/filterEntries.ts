@@ -1,3 +1,4 @@
+import { sortByLabel } from '@/lib/format/sortByLabel';
 import { normalizeText } from '@/lib/notifications/normalizeText';
 import type { LogEntry, LogEntryType } from './schema';
 
@@ -53,7 +54,5 @@ export function listLoggedApps(entries: readonly LogEntry[]): LoggedApp[] {
     if (appPackage === undefined || labelsByPackage.has(appPackage)) continue;
     labelsByPackage.set(appPackage, appLabel ?? appPackage);
   }
-  return [...labelsByPackage]
-    .map(([packageName, label]) => ({ packageName, label }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  return sortByLabel([...labelsByPackage].map(([packageName, label]) => ({ packageName, label })));
 }

@@ -15,7 +15,7 @@ const IMPORTANCE_WEIGHT = 0.4;
 const KEYWORD_WEIGHT = 2;
 const CRITICAL_APP_POINTS = 3;
 const CORRECTION_STEP = 0.5;
-const MIN_SCORES = { normal: 1, high: 3, critical: 5 } as const;
+export const MIN_SCORES = { normal: 1, high: 3, critical: 5 } as const;
 
 export interface UrgencyFeatures {
   packageName: string;
@@ -70,7 +70,7 @@ function getWeight(term: Term, weights: Weights): number {
   return weights.get(term.featureKey) ?? term.defaultWeight;
 }
 
-function sumPoints(parts: ScorePart[]): number {
+export function sumPoints(parts: ScorePart[]): number {
   return roundToHundredths(parts.reduce((sum, { points }) => sum + points, 0));
 }
 

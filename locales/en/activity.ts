@@ -14,7 +14,7 @@ export const activity = {
   entryTitles: {
     alert: 'Alert',
     restart: 'Restart',
-    error: 'Problem',
+    error: 'Error',
     classification: 'Correction',
     contextSwitch: 'Context',
   },
@@ -23,7 +23,7 @@ export const activity = {
   retention: 'Kept on this phone for 30 days. What your notifications say is never saved.',
   empty: {
     title: 'Nothing logged yet',
-    message: 'Every alert, restart and problem will appear here, with the reason for it.',
+    message: 'Every alert, restart and error will appear here, with the reason for it.',
   },
   noMatch: {
     title: 'Nothing matches',
@@ -40,10 +40,10 @@ export const activity = {
     subtitleInContext: '{{app}}, {{time}}, at {{contextName}}',
     total: 'Score',
     bands: {
-      low: 'Low is below 1',
-      normal: 'Normal starts at 1',
-      high: 'High starts at 3',
-      critical: 'Critical starts at 5',
+      low: 'Low is below {{normal}}',
+      normal: 'Normal starts at {{normal}}',
+      high: 'High starts at {{high}}',
+      critical: 'Critical starts at {{critical}}',
     },
     criticalKeyword: 'A critical keyword overrides it',
     keyword: 'Keyword “{{keyword}}”',

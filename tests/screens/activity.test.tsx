@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_START_TIME } from '@/dev/phone/phoneState';
 import { buildFullLog } from '@/dev/sample/largeSample';
 import type { LogEntry } from '@/lib/activity/schema';
+import { HOUR_MS } from '@/lib/schedule/interval';
 import { renderApp } from '@/tests/support/renderApp';
 
-const HOUR_MS = 3_600_000;
 const route = '/activity';
 const cafe = { appPackage: 'org.example.cafe', appLabel: 'Café' };
 const bank = { appPackage: 'org.example.bank', appLabel: 'Bank' };
@@ -49,6 +49,29 @@ test('shows an entry that is logged while the screen is open', async () => {
   expect(await screen.findByText('Entry four')).toBeOnTheScreen();
 });
 
+describe('an entry that is logged in the background', () => {
+  async function logInBackground() {
+    const app = await renderApp({ route, logEntries });
+    await app.act(() => app.phone.closeApp());
+    await app.act(() => app.runtime.services.log.append({ type: 'error', message: 'Entry four' }));
+    return app;
+  }
+
+  test('is not rendered', async () => {
+    await logInBackground();
+
+    expect(screen.queryByText('Entry four')).toBeNull();
+  });
+
+  test('is shown on resume', async () => {
+    const app = await logInBackground();
+
+    await app.act(() => app.phone.openApp());
+
+    expect(screen.getByText('Entry four')).toBeOnTheScreen();
+  });
+});
+
 test('searches without regard to case and accents', async () => {
   await renderApp({ route, logEntries });
 
@@ -72,6 +95,14 @@ test('filters by app', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Bank' }));
 
   expect(listTexts()).toEqual(['Entry three']);
+});
+
+test('renders only a window of the app filter for 200 apps', async () => {
+  await renderApp({ route, logEntries: buildFullLog().slice(-200) });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Filter by app: All apps' }));
+
+  expect((await screen.findAllByRole('radio')).length).toBeLessThan(50);
 });
 
 test('offers to show everything when nothing matches', async () => {

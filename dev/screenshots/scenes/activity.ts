@@ -1,7 +1,10 @@
 import type { Preview } from '@/dev/browser/openPreview';
+import { buildFullLog } from '@/dev/sample/largeSample';
 import { LONG_NAMES_SAMPLE } from '@/dev/sample/longNamesSample';
 import { TYPICAL_SAMPLE } from '@/dev/sample/typicalSample';
 import type { Scene } from '@/dev/screenshots/scene';
+import { typeWithKeyboard } from '@/dev/screenshots/typeWithKeyboard';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 
 const route = '/activity';
 const options = TYPICAL_SAMPLE;
@@ -25,7 +28,7 @@ export const scenes: Scene[] = [
     options,
     steps: async ({ evaluate, advanceTime }) => {
       await evaluate((app) => app.phone.revokePermission('notificationAccess'));
-      await advanceTime(28 * 60000);
+      await advanceTime(28 * MINUTE_MS);
       await evaluate((app) => app.phone.grantPermission('notificationAccess'));
       await advanceTime(0);
     },
@@ -52,6 +55,24 @@ export const scenes: Scene[] = [
     route,
     options,
     steps: ({ page }) => page.getByRole('button', { name: 'Filter by app' }).click(),
+  },
+  {
+    name: 'app-filter-many',
+    route,
+    options: { logEntries: buildFullLog().slice(-200) },
+    steps: ({ page }) => page.getByRole('button', { name: 'Filter by app' }).click(),
+  },
+  {
+    name: 'keyboard',
+    route,
+    options,
+    steps: ({ page }) => typeWithKeyboard(page.getByRole('searchbox'), 'held'),
+  },
+  {
+    name: 'sheet-rule-deleted',
+    route,
+    options: { logEntries: buildFullLog().slice(-3) },
+    steps: (preview) => openEntry(preview, 'Vibrated'),
   },
   {
     name: 'sheet-preview',
