@@ -33,7 +33,10 @@ export function OmissionNotice({ omitted, excessAppCount }: OmissionNoticeProps)
       icon="lock-closed"
       title={t('backup.import.omitted.title')}
       message={lines.map((line) => `• ${line}`).join('\n')}
-      action={{ label: t('backup.import.omitted.action'), onPress: () => router.push('/premium') }}
+      action={{
+        label: t('backup.import.omitted.action'),
+        onPress: () => router.navigate('/premium'),
+      }}
     />
   );
 }

@@ -9,7 +9,7 @@ import { RefusalView } from './RefusalView';
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { backup } = useRuntime().services;
-  const [picked, setPicked] = useState<PickedBackup | null>(null);
+  const [pickedBackup, setPickedBackup] = useState<PickedBackup | null>(null);
   const [pickCount, setPickCount] = useState(0);
   const [isPicking, setIsPicking] = useState(false);
 
@@ -20,13 +20,13 @@ export function ImportScreen(): ReactNode {
       .catch(() => showToast({ message: t('backup.import.pickerFailed'), tone: 'danger' }));
     setIsPicking(false);
     if (!result) return;
-    setPicked(result);
+    setPickedBackup(result);
     setPickCount((count) => count + 1);
   }
 
-  if (picked && 'backup' in picked) {
+  if (pickedBackup && 'backup' in pickedBackup) {
     // The key discards the apps that were chosen from an earlier file.
-    return <ImportPreview key={pickCount} {...picked} onChooseAnother={handlePick} />;
+    return <ImportPreview key={pickCount} {...pickedBackup} onChooseAnother={handlePick} />;
   }
   return (
     <Screen
@@ -34,14 +34,14 @@ export function ImportScreen(): ReactNode {
       footer={
         <Button
           icon="folder-open"
-          label={t(picked ? 'backup.import.chooseAnother' : 'backup.import.chooseFile')}
+          label={t(pickedBackup ? 'backup.import.chooseAnother' : 'backup.import.chooseFile')}
           isBusy={isPicking}
           onPress={handlePick}
         />
       }
     >
-      {picked ? (
-        <RefusalView {...picked} />
+      {pickedBackup ? (
+        <RefusalView {...pickedBackup} />
       ) : (
         <EmptyState
           icon="download"

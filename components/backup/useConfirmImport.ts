@@ -13,16 +13,18 @@ export function useConfirmImport(): (nextSettings: Settings) => Promise<boolean>
   const currentRules = useAppSelector((state) => state.settings.appRules);
 
   return (nextSettings) => {
-    const keptPackages = new Set(nextSettings.appRules.map(({ packageName }) => packageName));
-    const lostRules = currentRules.filter(({ packageName }) => !keptPackages.has(packageName));
+    const nextPackages = new Set(nextSettings.appRules.map(({ packageName }) => packageName));
+    const removedRules = currentRules.filter(({ packageName }) => !nextPackages.has(packageName));
     const names = formatList(
       t,
-      lostRules.slice(0, MAX_NAMED_APP_COUNT).map(({ label }) => label),
+      removedRules.slice(0, MAX_NAMED_APP_COUNT).map(({ label }) => label),
     );
     const paragraphs: string[] = [t('backup.import.confirmMessage')];
-    if (lostRules.length > MAX_NAMED_APP_COUNT) {
-      paragraphs.push(t('backup.import.confirmManyLostApps', { total: lostRules.length, names }));
-    } else if (lostRules.length > 0) {
+    if (removedRules.length > MAX_NAMED_APP_COUNT) {
+      paragraphs.push(
+        t('backup.import.confirmManyLostApps', { appCount: removedRules.length, names }),
+      );
+    } else if (removedRules.length > 0) {
       paragraphs.push(t('backup.import.confirmLostApps', { names }));
     }
     return requestConfirmation({

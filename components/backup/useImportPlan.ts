@@ -13,25 +13,32 @@ interface ImportChoice {
 }
 
 /** Follows the allowance, so premium bought during the preview lifts the limits at once. */
-export function useImportPlan(imported: Settings): ImportChoice {
-  const current = useAppSelector((state) => state.settings);
+export function useImportPlan(importedSettings: Settings): ImportChoice {
+  const currentSettings = useAppSelector((state) => state.settings);
   const allowance = useAppSelector(selectAllowance);
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const { appRuleLimit } = allowance;
   const choiceLimit =
-    appRuleLimit !== null && imported.appRules.length > appRuleLimit ? appRuleLimit : null;
+    appRuleLimit !== null && importedSettings.appRules.length > appRuleLimit ? appRuleLimit : null;
 
   const chosenAppRuleIds = useMemo(
-    () => new Set(choiceLimit === null ? imported.appRules.map(({ id }) => id) : tickedIds),
-    [choiceLimit, imported, tickedIds],
+    () =>
+      new Set(choiceLimit === null ? importedSettings.appRules.map(({ id }) => id) : checkedIds),
+    [choiceLimit, importedSettings, checkedIds],
   );
   const plan = useMemo(
-    () => planImport({ imported, current, chosenAppRuleIds, allowance }),
-    [imported, current, chosenAppRuleIds, allowance],
+    () =>
+      planImport({
+        imported: importedSettings,
+        current: currentSettings,
+        chosenAppRuleIds,
+        allowance,
+      }),
+    [importedSettings, currentSettings, chosenAppRuleIds, allowance],
   );
 
   function toggleAppRule(id: string): void {
-    setTickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    setCheckedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
   }
 
   return { plan, chosenAppRuleIds, choiceLimit, toggleAppRule };

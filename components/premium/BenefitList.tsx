@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, ListRow, Section, type IconName } from '@/components/ui';
+import { Card, ListRow, Section, SuccessMark, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
-import { useTheme } from '@/hooks/useTheme';
 import type { PremiumFeature } from '@/store/allowance';
 
 export const FEATURE_ICONS: Record<PremiumFeature, IconName> = {
@@ -21,15 +20,6 @@ const BENEFITS: { feature: PremiumFeature; tone?: Tone }[] = [
 
 export function BenefitList({ isUnlocked }: { isUnlocked: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const unlockedIcon = (
-    <Icon
-      name="checkmark-circle"
-      size={22}
-      color={colors.tones.success.foreground}
-      accessibilityLabel={t('premium.owned.unlocked')}
-    />
-  );
   return (
     <Section title={t('premium.benefitsTitle')}>
       <Card>
@@ -40,7 +30,7 @@ export function BenefitList({ isUnlocked }: { isUnlocked: boolean }): ReactNode 
             tone={tone}
             title={t(`premium.benefits.${feature}.title`)}
             subtitle={t(`premium.benefits.${feature}.subtitle`)}
-            trailing={isUnlocked && unlockedIcon}
+            trailing={isUnlocked && <SuccessMark label={t('premium.owned.unlocked')} />}
           />
         ))}
       </Card>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Icon, Panel, Text, type IconName } from '@/components/ui';
-import { RADIUS, SIZES, SPACING } from '@/constants/layout';
+import { IconTile, Panel, Text, type IconName } from '@/components/ui';
+import { SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { FREE_APP_RULE_LIMIT, type PremiumFeature } from '@/store/allowance';
 import { FEATURE_ICONS } from './BenefitList';
@@ -47,9 +47,7 @@ function Hero({ icon, lead, title, children }: HeroProps): ReactNode {
   return (
     <Panel tone="hero" style={styles.panel}>
       <Rings />
-      <View style={[styles.iconTile, { backgroundColor: colors.onHero }]}>
-        <Icon name={icon} size={24} color={colors.hero} />
-      </View>
+      <IconTile tone="hero" icon={icon} size={SIZES.appIcon} />
       <View aria-live="polite" style={styles.texts}>
         <Text variant="secondary" color={colors.onHeroSecondary}>
           {lead}
@@ -99,13 +97,6 @@ export function OwnedHero(): ReactNode {
 const styles = StyleSheet.create({
   panel: { overflow: 'hidden' },
   rings: { position: 'absolute', top: 0, right: 0 },
-  iconTile: {
-    width: SIZES.appIcon,
-    height: SIZES.appIcon,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.md,
-  },
   texts: { gap: SPACING.xs },
   terms: {
     flexDirection: 'row',

@@ -1,14 +1,33 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardSlice, ListRow, Screen, ScreenList, Sheet, Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
-import licenseGroups from './licenses.json';
+import { listLicensedPackages, type LicensedPackage } from './licensedPackages';
 
-const PACKAGES = licenseGroups
-  .flatMap(({ packages, ...license }) => packages.map((entry) => ({ ...entry, ...license })))
-  .sort((left, right) => (left.name < right.name ? -1 : 1));
-type LicensedPackage = (typeof PACKAGES)[number];
+const PACKAGES = listLicensedPackages();
+
+interface PackageRowProps {
+  licensedPackage: LicensedPackage;
+  index: number;
+  onOpen(licensedPackage: LicensedPackage): void;
+}
+
+const PackageRow = memo(function PackageRow({
+  licensedPackage,
+  index,
+  onOpen,
+}: PackageRowProps): ReactNode {
+  return (
+    <CardSlice isFirst={index === 0} isLast={index === PACKAGES.length - 1}>
+      <ListRow
+        title={licensedPackage.name}
+        subtitle={licensedPackage.license}
+        onPress={() => onOpen(licensedPackage)}
+      />
+    </CardSlice>
+  );
+});
 
 export function LicensesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,13 +43,7 @@ export function LicensesScreen(): ReactNode {
           </Text>
         }
         renderItem={({ item, index }) => (
-          <CardSlice isFirst={index === 0} isLast={index === PACKAGES.length - 1}>
-            <ListRow
-              title={item.name}
-              subtitle={item.license}
-              onPress={() => setOpenPackage(item)}
-            />
-          </CardSlice>
+          <PackageRow licensedPackage={item} index={index} onOpen={setOpenPackage} />
         )}
       />
       {openPackage && (
@@ -40,7 +53,7 @@ export function LicensesScreen(): ReactNode {
           onClose={() => setOpenPackage(null)}
         >
           {openPackage.copyright !== '' && <Text variant="label">{openPackage.copyright}</Text>}
-          <Text variant="secondary">{openPackage.terms}</Text>
+          <Text variant="secondary">{openPackage.terms ?? t('settings.licenses.sdkTerms')}</Text>
         </Sheet>
       )}
     </Screen>

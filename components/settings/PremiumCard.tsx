@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,13 +14,11 @@ export function PremiumCard(): ReactNode {
   const tier = isPremium ? 'owned' : 'free';
   return (
     <Touchable
-      onPress={() => router.push('/premium')}
+      onPress={() => router.navigate('/premium')}
       style={[styles.card, { backgroundColor: colors.hero }]}
     >
       {!isLargeText && (
-        <View style={[styles.iconTile, { backgroundColor: colors.onHero }]}>
-          <Icon name={isPremium ? 'heart' : 'sparkles'} size={24} color={colors.hero} />
-        </View>
+        <IconTile tone="hero" icon={isPremium ? 'heart' : 'sparkles'} size={SIZES.appIcon} />
       )}
       <View style={styles.texts}>
         <Text variant="subheading" color={colors.onHero}>
@@ -42,13 +40,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.lg,
-  },
-  iconTile: {
-    width: SIZES.appIcon,
-    height: SIZES.appIcon,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.md,
   },
   texts: { flex: 1 },
 });

@@ -27,17 +27,17 @@ function AlertsSection(): ReactNode {
           title={t('settings.patterns.title')}
           subtitle={
             patternCount > 0
-              ? t('settings.patterns.ownCount', { total: patternCount })
+              ? t('settings.patterns.ownCount', { patternCount })
               : t('settings.patterns.presetsOnly')
           }
-          onPress={() => router.push('/patterns')}
+          onPress={() => router.navigate('/patterns')}
         />
         <ListRow
           icon="ear"
           tone="sound"
           title={t('settings.hearing.title')}
           subtitle={t(`settings.hearing.${hearingSource ?? 'none'}`)}
-          onPress={() => router.push('/hearing')}
+          onPress={() => router.navigate('/hearing')}
         />
       </Card>
     </Section>
@@ -50,10 +50,10 @@ function PhoneSection(): ReactNode {
   const { formatRelativeTime } = useTimeFormat();
   const appearance = useAppSelector(({ settings }) => settings.appearance);
   const lastCheckedAt = useAppSelector(({ health }) => health.lastCheckedAt);
-  const granted = useAppSelector(
+  const grantedCount = useAppSelector(
     ({ device }) => PERMISSIONS.filter((permission) => device.permissions[permission]).length,
   );
-  const total = PERMISSIONS.length;
+  const totalCount = PERMISSIONS.length;
   return (
     <Section title={t('settings.sections.phone')}>
       <Card>
@@ -61,11 +61,11 @@ function PhoneSection(): ReactNode {
           icon="key"
           title={t('settings.permissions.title')}
           subtitle={
-            granted === total
+            grantedCount === totalCount
               ? t('settings.permissions.allGranted')
-              : t('settings.permissions.someGranted', { granted, total })
+              : t('settings.permissions.someGranted', { grantedCount, totalCount })
           }
-          onPress={() => router.push('/permissions')}
+          onPress={() => router.navigate('/permissions')}
         />
         <ListRow
           icon="speedometer"
@@ -75,13 +75,13 @@ function PhoneSection(): ReactNode {
               ? t('settings.health.unchecked')
               : t('settings.health.lastChecked', { time: formatRelativeTime(lastCheckedAt, now) })
           }
-          onPress={() => router.push('/health')}
+          onPress={() => router.navigate('/health')}
         />
         <ListRow
           icon="contrast"
           title={t('settings.appearance.title')}
           subtitle={t(`settings.appearance.options.${appearance}.title`)}
-          onPress={() => router.push('/settings/appearance')}
+          onPress={() => router.navigate('/settings/appearance')}
         />
       </Card>
     </Section>
@@ -97,19 +97,19 @@ function DataSection(): ReactNode {
           icon="lock-closed"
           title={t('settings.privacy.title')}
           subtitle={t('settings.privacy.subtitle')}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         <ListRow
           icon="share-social"
           title={t('backup.export.title')}
           subtitle={t('backup.export.subtitle')}
-          onPress={() => router.push('/settings/export')}
+          onPress={() => router.navigate('/settings/export')}
         />
         <ListRow
           icon="download"
           title={t('backup.import.title')}
           subtitle={t('backup.import.subtitle')}
-          onPress={() => router.push('/settings/import')}
+          onPress={() => router.navigate('/settings/import')}
         />
         <DeleteAllDataRow />
       </Card>
@@ -127,7 +127,7 @@ function AboutSection(): ReactNode {
         <ListRow
           icon="code-slash"
           title={t('settings.licenses.title')}
-          onPress={() => router.push('/settings/licenses')}
+          onPress={() => router.navigate('/settings/licenses')}
         />
       </Card>
       <MedicalNotice />

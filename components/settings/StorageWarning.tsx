@@ -16,7 +16,7 @@ export function StorageWarning(): ReactNode {
       message={t('settings.storage.writeFailed.body')}
       action={{
         label: t('settings.storage.writeFailed.action'),
-        onPress: () => router.push('/settings/export'),
+        onPress: () => router.navigate('/settings/export'),
       }}
     />
   );

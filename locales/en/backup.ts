@@ -59,7 +59,7 @@ export const backup = {
     confirmMessage:
       'Your apps, patterns, schedule and hearing settings will be replaced by what you see here. This can’t be undone.',
     confirmLostApps: '{{names}} will no longer alert you.',
-    confirmManyLostApps: '{{total}} apps will no longer alert you, including {{names}}.',
+    confirmManyLostApps: '{{appCount}} apps will no longer alert you, including {{names}}.',
     confirm: 'Replace',
     done: 'Settings imported',
     doneUnsaved: 'Settings imported, but not saved yet. Free up some space.',

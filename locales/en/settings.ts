@@ -10,7 +10,7 @@ export const settings = {
   patterns: {
     title: 'Patterns',
     presetsOnly: 'Make your own blinks and vibrations',
-    ownCount: '{{total}} of your own, plus the presets',
+    ownCount: '{{patternCount}} of your own, plus the presets',
   },
   hearing: {
     title: 'Your hearing',
@@ -21,7 +21,7 @@ export const settings = {
   permissions: {
     title: 'Permissions',
     allGranted: 'All granted',
-    someGranted: '{{granted}} of {{total}} granted',
+    someGranted: '{{grantedCount}} of {{totalCount}} granted',
   },
   health: { title: 'Health', lastChecked: 'Last checked: {{time}}', unchecked: 'Not checked yet' },
   appearance: {
@@ -86,6 +86,7 @@ export const settings = {
   licenses: {
     title: 'Open-source licences',
     intro: 'Beckon is built with the work of these projects.',
+    sdkTerms: 'Used under the terms published at developer.android.com/studio/terms.',
   },
   storage: {
     writeFailed: {

@@ -2,13 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSettings } from '@/dev/buildSettings';
 import { formatBackup } from '@/lib/backup/backupFile';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/schema';
+import { pressControl } from '@/tests/support/pressControl';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
 import { FULL_SETTINGS } from '@/tests/support/storageFixtures';
-
-async function pressButton(app: RenderedApp, name: string) {
-  const button = await screen.findByRole('button', { name });
-  await app.act(() => fireEvent.press(button));
-}
 
 function listAppLabels(app: RenderedApp) {
   return app.getState().settings.appRules.map(({ label }) => label);
@@ -20,7 +16,7 @@ describe('export', () => {
   test('offers the file to other apps', async () => {
     const app = await renderApp({ route, settings: FULL_SETTINGS });
 
-    await pressButton(app, 'Export file');
+    await pressControl(app, 'Export file');
 
     expect(app.phone.sharedFiles).toMatchObject([{ name: 'beckon-settings-2027-03-01.json' }]);
   });
@@ -41,7 +37,7 @@ describe('export', () => {
   test('reports a file that cannot be written', async () => {
     const app = await renderApp({ route, config: { failingCalls: ['settingsFiles.shareFile'] } });
 
-    await pressButton(app, 'Export file');
+    await pressControl(app, 'Export file');
 
     expect(await screen.findByText(/couldn’t be made/)).toBeOnTheScreen();
   });
@@ -53,7 +49,7 @@ describe('import', () => {
   async function chooseFile(settings: Settings, options: RenderAppOptions = {}) {
     const app = await renderApp({ route, ...options });
     app.phone.queuePickedFile({ name: 'backup.json', text: formatBackup(settings, '1.0.0', 0) });
-    await pressButton(app, 'Choose a file');
+    await pressControl(app, 'Choose a file');
     return app;
   }
 
@@ -69,7 +65,7 @@ describe('import', () => {
   test('stays ready when the picker is cancelled', async () => {
     const app = await renderApp({ route });
 
-    await pressButton(app, 'Choose a file');
+    await pressControl(app, 'Choose a file');
 
     expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
   });
@@ -77,8 +73,8 @@ describe('import', () => {
   test('replaces the settings once confirmed', async () => {
     const app = await chooseFile(FULL_SETTINGS);
 
-    await pressButton(app, 'Import');
-    await pressButton(app, 'Replace');
+    await pressControl(app, 'Import');
+    await pressControl(app, 'Replace');
 
     expect(listAppLabels(app)).toEqual(['Chat', 'Glucose', 'Doorbell', 'Mail']);
     expect(await screen.findByText('Settings imported')).toBeOnTheScreen();
@@ -87,8 +83,8 @@ describe('import', () => {
   test('changes nothing when the confirmation is cancelled', async () => {
     const app = await chooseFile(FULL_SETTINGS);
 
-    await pressButton(app, 'Import');
-    await pressButton(app, 'Cancel');
+    await pressControl(app, 'Import');
+    await pressControl(app, 'Cancel');
 
     expect(app.getState().settings).toEqual(DEFAULT_SETTINGS);
   });
@@ -97,7 +93,7 @@ describe('import', () => {
     const settings = buildSettings({ apps: [{ packageName: 'org.example.baby', label: 'Baby' }] });
     const app = await chooseFile(FULL_SETTINGS, { settings });
 
-    await pressButton(app, 'Import');
+    await pressControl(app, 'Import');
 
     expect(screen.getByText(/Baby will no longer alert you/)).toBeOnTheScreen();
   });
@@ -105,8 +101,8 @@ describe('import', () => {
   test('says when the imported settings could not be saved', async () => {
     const app = await chooseFile(FULL_SETTINGS, { config: { failingCalls: ['storage.multiSet'] } });
 
-    await pressButton(app, 'Import');
-    await pressButton(app, 'Replace');
+    await pressControl(app, 'Import');
+    await pressControl(app, 'Replace');
 
     expect(await screen.findByText(/not saved yet/)).toBeOnTheScreen();
   });
@@ -158,8 +154,8 @@ describe('import', () => {
       const app = await chooseFile(FULL_SETTINGS, { isPremium: false });
 
       for (const label of ['Glucose', 'Mail']) fireEvent.press(getCheckbox(label));
-      await pressButton(app, 'Import 2 apps');
-      await pressButton(app, 'Replace');
+      await pressControl(app, 'Import 2 apps');
+      await pressControl(app, 'Replace');
 
       expect(listAppLabels(app)).toEqual(['Glucose', 'Mail']);
     });

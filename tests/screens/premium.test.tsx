@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { BILLING_TIMEOUT_MS } from '@/services/billing';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
+import { pressControl } from '@/tests/support/pressControl';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 
 const SLOW_CALL_MS = BILLING_TIMEOUT_MS + 10_000;
 
@@ -13,11 +14,6 @@ async function renderPremium(options: RenderAppOptions = {}) {
 
 function getButton(name: string) {
   return screen.getByRole('button', { name });
-}
-
-async function pressButton(app: RenderedApp, name: string) {
-  fireEvent.press(getButton(name));
-  await app.settle();
 }
 
 describe('the offer', () => {
@@ -37,7 +33,7 @@ describe('the offer', () => {
     const app = await renderPremium({ config: { isStoreReachable: false, price: '£4.99' } });
     app.phone.configure({ isStoreReachable: true });
 
-    await pressButton(app, 'Try again');
+    await pressControl(app, 'Try again');
 
     expect(screen.getByText('£4.99')).toBeOnTheScreen();
   });
@@ -59,16 +55,16 @@ describe('buying', () => {
   test('shows that premium is owned', async () => {
     const app = await renderPremium();
 
-    await pressButton(app, 'Buy premium');
+    await pressControl(app, 'Buy premium');
 
     expect(screen.getByRole('heading', { name: 'Premium is yours' })).toBeOnTheScreen();
   });
 
   test('leads on to the app picker after the app limit was met', async () => {
     const app = await renderPremium({ route: '/premium?feature=appRule' });
-    await pressButton(app, 'Buy premium');
+    await pressControl(app, 'Buy premium');
 
-    await pressButton(app, 'Add an app');
+    await pressControl(app, 'Add an app');
 
     expect(app.getPathname()).toBe('/apps/add');
   });
@@ -76,7 +72,7 @@ describe('buying', () => {
   test('marks Buy as busy and disables Restore while the store works', async () => {
     const app = await renderPremium({ config: { callDelaysMs: { 'billing.purchase': 5000 } } });
 
-    await pressButton(app, 'Buy premium');
+    await pressControl(app, 'Buy premium');
 
     expect(getButton('Buy premium')).toBeBusy();
     expect(getButton('Restore')).toBeDisabled();
@@ -86,7 +82,7 @@ describe('buying', () => {
     const app = await renderPremium({
       config: { callDelaysMs: { 'billing.purchase': SLOW_CALL_MS } },
     });
-    await pressButton(app, 'Buy premium');
+    await pressControl(app, 'Buy premium');
 
     await app.advanceTime(BILLING_TIMEOUT_MS);
 
@@ -96,7 +92,7 @@ describe('buying', () => {
 
   test('drops the error when the store confirms the purchase afterwards', async () => {
     const app = await renderPremium({ config: { purchaseOutcome: 'error' } });
-    await pressButton(app, 'Buy premium');
+    await pressControl(app, 'Buy premium');
 
     await app.act(() => app.phone.completePendingPurchase());
 
@@ -106,7 +102,7 @@ describe('buying', () => {
   test('says that a cancelled purchase cost nothing', async () => {
     const app = await renderPremium({ config: { purchaseOutcome: 'cancelled' } });
 
-    await pressButton(app, 'Buy premium');
+    await pressControl(app, 'Buy premium');
 
     expect(screen.getByText('You haven’t been charged.')).toBeOnTheScreen();
   });
@@ -124,7 +120,7 @@ describe('restoring', () => {
     const app = await renderPremium();
     app.phone.configure({ purchaseState: 'owned' });
 
-    await pressButton(app, 'Restore');
+    await pressControl(app, 'Restore');
 
     expect(screen.getByText('Purchase restored')).toBeOnTheScreen();
   });
@@ -132,7 +128,7 @@ describe('restoring', () => {
   test('says when the account has no purchase', async () => {
     const app = await renderPremium();
 
-    await pressButton(app, 'Restore');
+    await pressControl(app, 'Restore');
 
     expect(screen.getByText('No purchase found')).toBeOnTheScreen();
   });
@@ -140,7 +136,7 @@ describe('restoring', () => {
   test('still shows premium as owned when the store is unreachable', async () => {
     const app = await renderPremium({ isPremium: true, config: { isStoreReachable: false } });
 
-    await pressButton(app, 'Restore');
+    await pressControl(app, 'Restore');
 
     expect(screen.getByText('Couldn’t reach Google Play')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Premium is yours' })).toBeOnTheScreen();

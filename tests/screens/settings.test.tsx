@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/lib/schedule/interval';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@/tests/support/renderApp';
+import { pressControl } from '@/tests/support/pressControl';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 import { FULL_SETTINGS } from '@/tests/support/storageFixtures';
 
 function renderSettings(options: RenderAppOptions = {}) {
   return renderApp({ route: '/settings', settings: FULL_SETTINGS, ...options });
-}
-
-async function pressButton(app: RenderedApp, name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await app.act(() => fireEvent.press(button));
 }
 
 test.each([
@@ -26,7 +22,7 @@ test.each([
 ])('the row "%s" opens %s', async (name, pathname) => {
   const app = await renderSettings();
 
-  await pressButton(app, new RegExp(name));
+  await pressControl(app, new RegExp(name));
 
   expect(app.getPathname()).toBe(pathname);
 });
@@ -74,17 +70,34 @@ test('the chosen appearance is checked and stored', async () => {
 test('a package opens its copyright notice and license terms', async () => {
   const app = await renderSettings({ route: '/settings/licenses' });
 
-  await pressButton(app, /@babel\/runtime/);
+  await pressControl(app, /@babel\/runtime/);
 
   expect(await screen.findByText(/^Copyright/)).toBeOnTheScreen();
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });
 
+test('an Android library opens its license terms', async () => {
+  const app = await renderSettings({ route: '/settings/licenses' });
+
+  await pressControl(app, /AndroidX/);
+
+  expect(await screen.findByText(/^Apache License Version 2.0/)).toBeOnTheScreen();
+});
+
+test('the chosen appearance also themes Android’s own dialogs', async () => {
+  const app = await renderSettings({ route: '/settings/appearance' });
+  const setAppearance = jest.spyOn(app.runtime.ports.display, 'setAppearance');
+
+  await pressControl(app, /^Light/, 'radio');
+
+  expect(setAppearance).toHaveBeenLastCalledWith('light');
+});
+
 describe('Delete all data', () => {
   async function answerConfirmation(answer: string, options?: RenderAppOptions) {
     const app = await renderSettings(options);
-    await pressButton(app, /Delete all data/);
-    await pressButton(app, answer);
+    await pressControl(app, /Delete all data/);
+    await pressControl(app, answer);
     return app;
   }
 

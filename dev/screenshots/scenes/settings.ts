@@ -4,6 +4,7 @@ import { TYPICAL_SAMPLE, TYPICAL_SETTINGS_FIELDS } from '@/dev/sample/typicalSam
 import type { Scene } from '@/dev/screenshots/scene';
 import type { SimulatedAppOptions } from '@/dev/simulatedApp';
 import { formatBackup } from '@/lib/backup/backupFile';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/schema';
 
 const FREE_USER: SimulatedAppOptions = { isPremium: false, permissions: { calendar: false } };
@@ -32,12 +33,12 @@ function createImportScene(
     name,
     route: '/settings/import',
     options,
-    async steps(controls) {
+    async steps(preview) {
       const file = { name: 'beckon-settings-2027-02-20.json', text };
-      await controls.evaluate((app, picked) => app.phone.queuePickedFile(picked), file);
-      await controls.page.getByRole('button', { name: 'Choose a file' }).click();
-      await controls.page.getByText(file.name).waitFor();
-      await laterSteps?.(controls);
+      await preview.evaluate((app, picked) => app.phone.queuePickedFile(picked), file);
+      await preview.page.getByRole('button', { name: 'Choose a file' }).click();
+      await preview.page.getByText(file.name).waitFor();
+      await laterSteps?.(preview);
     },
   };
 }
@@ -49,7 +50,7 @@ export const scenes: Scene[] = [
     name: 'cannot-save',
     route: '/settings',
     options: { ...TYPICAL_SAMPLE, config: { failingCalls: ['storage.multiSet'] } },
-    steps: ({ advanceTime }) => advanceTime(6 * 60000),
+    steps: ({ advanceTime }) => advanceTime(6 * MINUTE_MS),
   },
   {
     name: 'delete-all',
@@ -64,7 +65,7 @@ export const scenes: Scene[] = [
     name: 'license-terms',
     route: '/settings/licenses',
     options: TYPICAL_SAMPLE,
-    steps: ({ page }) => page.getByRole('button', { name: '@babel/runtime' }).click(),
+    steps: ({ page }) => page.getByRole('button', { name: 'AndroidX' }).click(),
   },
   { name: 'export', route: '/settings/export', options: TYPICAL_SAMPLE },
   { name: 'import', route: '/settings/import', options: TYPICAL_SAMPLE },
