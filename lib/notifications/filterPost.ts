@@ -9,6 +9,7 @@ import {
 import type { IgnoreReason } from './ignoreReason';
 import {
   getRemainingRingingMs,
+  hasTextChanged,
   isRingingState,
   MAX_MESSAGE_ID_COUNT,
   MAX_RINGING_MS,
@@ -18,7 +19,7 @@ import {
 import { matchKeywords, type KeywordLists } from './keywords';
 import { compareMessages, type MessageComparison } from './messages';
 import type { PostedNotification } from './postedNotification';
-import { getPostText, isEmptyText, isSameText, splitLines, type PostText } from './postText';
+import { getPostText, isEmptyText, splitLines, type PostText } from './postText';
 
 const MIN_REPEAT_INTERVAL_MS = 5000;
 
@@ -26,7 +27,6 @@ export interface FilterInput {
   post: PostedNotification;
   previous: KeyState | undefined;
   keywordLists: KeywordLists;
-  isCriticalApp: boolean;
   /** For a group summary: a child of its group is showing. */
   hasShowingChild: boolean;
   now: number;
@@ -95,16 +95,14 @@ function isNewRinging(
     return false;
   if (hasNewCriticalKeyword(matches, previous.post)) return true;
   // A running timer changes the text every second, and is no new reading.
-  const hasChangedText = previous.text !== undefined && !isSameText(text, previous.text);
-  return hasChangedText && now - previous.post.postTime >= MAX_RINGING_MS;
+  return hasTextChanged(previous, text) && now - previous.post.postTime >= MAX_RINGING_MS;
 }
 
 /** The filter's rows, in order of precedence. docs/alerts.md lists them. */
 function findIgnoreReason(input: FilterInput, analysis: PostAnalysis): IgnoreReason | null {
-  const { post, now } = input;
+  const { post, previous, now } = input;
   const { text, messages, matches } = analysis;
-  const previousPost = input.previous?.post ?? null;
-  const previousText = input.previous?.text;
+  const previousPost = previous?.post ?? null;
 
   if (isRingingPost(post)) return isNewRinging(input, analysis) ? null : 'stillRinging';
   if (post.callType !== null) return 'callInProgress';
@@ -116,14 +114,10 @@ function findIgnoreReason(input: FilterInput, analysis: PostAnalysis): IgnoreRea
   }
   if (hasNewCriticalKeyword(matches, previousPost)) return null;
   if (isOngoingPost(post)) return hasBecomeProminent(post, previousPost) ? null : 'ongoing';
-  if (previousPost === null) return null;
+  if (!previous?.post) return null;
   if (post.isOnlyAlertOnce || isEmptyText(text)) return 'silentUpdate';
-  if (!previousText) {
-    // A restart lost the text. For a critical app, a second alert is better than none.
-    return input.isCriticalApp || post.whenTime !== previousPost.whenTime ? null : 'repost';
-  }
-  if (!isSameText(text, previousText)) return null;
-  return isRepeatedEvent(post, previousPost, now) ? null : 'repost';
+  if (hasTextChanged(previous, text)) return null;
+  return isRepeatedEvent(post, previous.post, now) ? null : 'repost';
 }
 
 function createNextState(

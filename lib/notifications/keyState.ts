@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, MINUTE_MS } from '@/lib/schedule/interval';
 import { urgencySchema } from '@/lib/urgency/urgency';
-import type { PostText } from './postText';
+import { getTextChecksum, isSameText, type PostText } from './postText';
 
 export const MAX_RINGING_MS = 2 * MINUTE_MS;
 /** Apps cancel and repost chats, so a removed key's message ids are kept this long. */
@@ -28,6 +28,8 @@ export type ShowingPost = z.infer<typeof showingPostSchema>;
 export const storedKeyStateSchema = z.object({
   updatedAt: z.number(),
   messageIds: z.array(z.string()),
+  /** Stands in for `KeyState.text` until a post supplies the text again. */
+  textChecksum: z.int().optional(),
   /** Null after the notification's removal. */
   post: showingPostSchema.nullable(),
 });
@@ -40,8 +42,15 @@ export interface KeyState extends StoredKeyState {
   parentGroupKey?: string;
 }
 
-export function toStoredKeyState({ updatedAt, messageIds, post }: KeyState): StoredKeyState {
-  return { updatedAt, messageIds, post };
+export function toStoredKeyState(state: KeyState): StoredKeyState {
+  const { updatedAt, messageIds, post, text } = state;
+  const textChecksum = text ? getTextChecksum(text) : state.textChecksum;
+  return { updatedAt, messageIds, textChecksum, post };
+}
+
+export function hasTextChanged(previous: KeyState, text: PostText): boolean {
+  if (previous.text) return !isSameText(previous.text, text);
+  return previous.textChecksum !== getTextChecksum(text);
 }
 
 /** The state that outlives a removal, or null when nothing does. */

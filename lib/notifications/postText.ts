@@ -1,5 +1,8 @@
 import type { PostedNotification } from './postedNotification';
 
+const CHECKSUM_BASE = 131;
+const CHECKSUM_MODULUS = 1021;
+
 /** A post's text outside its timestamped messages. It is held in memory only. */
 export interface PostText {
   title: string;
@@ -30,6 +33,16 @@ export function isSameText(first: PostText, second: PostText): boolean {
     first.lines.length === second.lines.length &&
     first.lines.every((line, index) => line === second.lines[index])
   );
+}
+
+/** Ten bits: enough to notice a change after a restart, and too few to recover any text from. */
+export function getTextChecksum({ title, text, bigText, lines }: PostText): number {
+  const joinedText = [title, text, bigText, ...lines].join('\n');
+  let checksum = 0;
+  for (let index = 0; index < joinedText.length; index++) {
+    checksum = (checksum * CHECKSUM_BASE + joinedText.charCodeAt(index)) % CHECKSUM_MODULUS;
+  }
+  return checksum;
 }
 
 /**

@@ -48,7 +48,6 @@ export function createPostHandler(
       post,
       previous: keyStates.getState(rulePost),
       keywordLists: appRule,
-      isCriticalApp: appRule.isCritical,
       hasShowingChild: post.isGroupSummary && keyStates.hasShowingChild(appRule.id, post.groupKey),
       now: clock.getTime(),
     };

@@ -4,10 +4,10 @@ import { MAX_MESSAGE_ID_COUNT, toStoredKeyState } from '@/lib/notifications/keyS
 
 const keywordLists = { keywords: ['outage'], criticalKeywords: ['fire'], muteKeywords: [] };
 
-function runFilter(fields, previous, now, isCriticalApp = false) {
+function runFilter(fields, previous, now) {
   const showing = buildNotification({ packageName: 'app', whenTime: 1, ...fields }, 'key', now);
   const post = toPostedNotification(showing, false);
-  return filterPost({ post, previous, keywordLists, isCriticalApp, hasShowingChild: false, now });
+  return filterPost({ post, previous, keywordLists, hasShowingChild: false, now });
 }
 
 /** Filters the posts of one key, 10 s apart, and returns the last result. */
@@ -112,19 +112,13 @@ test('a line that an earlier post listed does not match again', () => {
 });
 
 test.each([
-  ['is an event if its time changed', 2, false, null],
-  ['is a repost if its time is unchanged', 1, false, 'repost'],
-  ['is always an event for a critical app', 1, true, null],
-])(
-  'an update whose earlier text was lost in a restart %s',
-  (_name, whenTime, isCriticalApp, expected) => {
-    const previous = toStoredKeyState(filterSequence({ text: 'One' }).state);
+  ['is an event if its text changed', 'Low 3.1', null],
+  ['is a repost if its text is the same', 'Low 3.4', 'repost'],
+])('an update that follows a restart %s', (_name, text, expectedReason) => {
+  const previous = toStoredKeyState(filterSequence({ text: 'Low 3.4' }).state);
 
-    const result = runFilter({ text: 'One', whenTime }, previous, 20000, isCriticalApp);
-
-    expect(result.ignoreReason).toBe(expected);
-  },
-);
+  expect(runFilter({ text }, previous, 20000).ignoreReason).toBe(expectedReason);
+});
 
 test('a long chat keeps a bounded number of message ids', () => {
   const posts = Array.from({ length: 200 }, (_item, index) => ({

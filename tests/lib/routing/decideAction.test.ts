@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decideAction } from '@/lib/routing/decideAction';
 import { createDefaultRoutingRule } from '@/lib/routing/defaults';
 import { URGENCIES } from '@/lib/urgency/urgency';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createWeightChanges, getHourBucket, scoreUrgency } from '@/lib/urgency/score';
 import { URGENCIES } from '@/lib/urgency/urgency';
 import { applyWeightChanges, indexWeights } from '@/lib/urgency/weights';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildDailyQuietHours } from '@/dev/buildSettings';
 import { listEvents } from '@/dev/observeAlerts';
 import { MAX_KEYS_PER_APP } from '@/services/alerts/keyStateStore';
