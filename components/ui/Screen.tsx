@@ -95,11 +95,7 @@ export function TabScreen({
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <Body isScrollable={isScrollable}>
-        {title !== undefined && (
-          <Text variant="title" style={isScrollable === false && styles.fixedTabTitle}>
-            {title}
-          </Text>
-        )}
+        {title !== undefined && <Text variant="title">{title}</Text>}
         {children}
       </Body>
       <StopBar style={styles.tabStopBar} />
@@ -115,6 +111,5 @@ const styles = StyleSheet.create({
   title: { flex: 1, marginRight: SPACING.md },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
   lastStopBar: { marginBottom: SPACING.lg },
-  fixedTabTitle: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
   tabStopBar: { marginBottom: SPACING.xl },
 });
