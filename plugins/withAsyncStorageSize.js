@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** AsyncStorage holds 6 MB by default, and a full activity log alone takes about 3.5 MB. */
+/** AsyncStorage holds 6 MB by default, and a full activity log alone takes about 7 MB. */
 module.exports = function withAsyncStorageSize(config, { sizeMegabytes }) {
   return withGradleProperties(config, (modConfig) => {
     modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(

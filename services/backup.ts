@@ -1,6 +1,6 @@
 import { formatBackup, formatBackupFileName, MAX_BACKUP_BYTES } from '@/lib/backup/backupFile';
 import { parseBackup, type ParseResult } from '@/lib/backup/parseBackup';
-import { dateImportedRules, planImport } from '@/lib/backup/planImport';
+import { mergeRuleIdentities, planImport } from '@/lib/backup/planImport';
 import type { Settings } from '@/lib/settings/schema';
 import type { PickedFile } from '@/ports/settingsFiles';
 import { selectAllowance } from '@/store/allowance';
@@ -51,7 +51,7 @@ export function createBackup({ ports, store, records }: ServiceDependencies): Ba
       const allowance = selectAllowance(state);
       const { settings } = planImport({ imported, current, chosenAppRuleIds, allowance });
       store.dispatch(
-        settingsActions.settingsImported(dateImportedRules(settings, current, clock.getTime())),
+        settingsActions.settingsImported(mergeRuleIdentities(settings, current, clock.getTime())),
       );
       return records.flush();
     },

@@ -52,15 +52,23 @@ export function planImport({
 }
 
 /**
- * A rule ignores the notifications posted before its `createdAt`, so a rule that is new to this
- * phone dates from `time`. One that the phone already has keeps its date.
+ * An app that already has a rule keeps its id and date, so that its ringing and reminders go on. A
+ * rule ignores what was posted before its `createdAt`, so one that is new here dates from `time`.
  */
-export function dateImportedRules(imported: Settings, current: Settings, time: number): Settings {
-  const currentRules = new Map(current.appRules.map((rule) => [rule.id, rule]));
+export function mergeRuleIdentities(imported: Settings, current: Settings, time: number): Settings {
+  const currentRules = new Map(current.appRules.map((rule) => [rule.packageName, rule]));
+  const importedIds = new Set(imported.appRules.map(({ id }) => id));
+  const mergedIds = new Map<string, string>();
   const appRules = imported.appRules.map((rule) => {
-    const currentRule = currentRules.get(rule.id);
-    const isKnown = currentRule?.packageName === rule.packageName;
-    return { ...rule, createdAt: isKnown ? currentRule.createdAt : time };
+    const currentRule = currentRules.get(rule.packageName);
+    const isIdTaken = currentRule && currentRule.id !== rule.id && importedIds.has(currentRule.id);
+    if (!currentRule || isIdTaken) return { ...rule, createdAt: time };
+    mergedIds.set(rule.id, currentRule.id);
+    return { ...rule, id: currentRule.id, createdAt: currentRule.createdAt };
   });
-  return { ...imported, appRules };
+  const routingRules = imported.routingRules.map((rule) => ({
+    ...rule,
+    appRuleId: mergedIds.get(rule.appRuleId) ?? rule.appRuleId,
+  }));
+  return { ...imported, appRules, routingRules };
 }

@@ -38,5 +38,3 @@ export async function routeMessage(app: SimulatedApp, { packageName } = CHAT) {
 export function listSummaries({ phone }: SimulatedApp) {
   return phone.noticeHistory.flatMap((notice) => (notice.kind === 'summary' ? [notice] : []));
 }
-
-export { listMessages as listLogMessages } from './alertFixtures';

@@ -1,4 +1,6 @@
+import { buildSettings } from '@/dev/buildSettings';
 import { listEvents } from '@/dev/observeAlerts';
+import { HOUR_MS } from '@/lib/schedule/interval';
 import { settingsActions } from '@/store/settings';
 import {
   ANSWERED_CALL,
@@ -12,8 +14,6 @@ import {
   startWithApps,
   VOIP,
 } from '@/tests/support/alertFixtures';
-
-const HOUR_MS = 3600000;
 
 function createChatPost(app, key = 'chat') {
   const messages = [{ timestamp: app.phone.state.time, text: 'Hello', isFromUser: false }];
@@ -464,4 +464,16 @@ test("today's count starts again at local midnight", async () => {
   await app.postNotification({ packageName: MAIL, text: 'Two' });
 
   expect(app.getState().dailyCount).toEqual({ date: '2027-03-02', alertCount: 1 });
+});
+
+test("importing another installation's rule for the same app leaves its call ringing", async () => {
+  const app = await startWithApps([{ packageName: VOIP, id: 'own' }]);
+  await app.postNotification(INCOMING_CALL);
+  const imported = buildSettings({ apps: [{ packageName: VOIP, id: 'foreign' }] });
+
+  await app.runtime.services.backup.importSettings(imported, new Set(['foreign']));
+  await app.advanceTime(10000);
+
+  expect(isKeyActive(app, 'call')).toBe(true);
+  expect(app.getState().settings.routingRules).toMatchObject([{ appRuleId: 'own' }]);
 });

@@ -1,4 +1,5 @@
 import { buildDailyQuietHours } from '@/dev/buildSettings';
+import { MINUTE_MS } from '@/lib/schedule/interval';
 import { settingsActions } from '@/store/settings';
 import {
   ANSWERED_CALL,
@@ -9,7 +10,6 @@ import {
   VOIP,
 } from '@/tests/support/alertFixtures';
 
-const MINUTE_MS = 60000;
 const routing = { reminder: { intervalMinutes: 2, maxCount: 3 } };
 const message = { timestamp: 1, text: 'Hello', isFromUser: false };
 const chatPost = { key: 'chat', packageName: CHAT, messages: [message] };

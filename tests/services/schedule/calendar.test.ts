@@ -1,8 +1,8 @@
 import { settingsActions } from '@/store/settings';
+import { listMessages } from '@/tests/support/alertFixtures';
 import {
   advanceTo,
   createCalendarEvent,
-  listLogMessages,
   routeMessage,
   startScheduledApp,
 } from '@/tests/support/scheduledApp';
@@ -73,7 +73,7 @@ test('failed reads keep the last intervals and are logged once', async () => {
   await advanceTo(app, 'Mon 10:30');
 
   expect(await routeMessage(app)).toMatchObject({ contextId: 'work' });
-  expect(await listLogMessages(app, 'error')).toHaveLength(1);
+  expect(await listMessages(app, 'error')).toHaveLength(1);
 });
 
 test('a revoked permission makes the trigger inactive', async () => {

@@ -2,9 +2,9 @@ import { buildDailyQuietHours } from '@/dev/buildSettings';
 import { HOUR_MS } from '@/lib/schedule/interval';
 import { scheduleActions } from '@/store/schedule';
 import { settingsActions } from '@/store/settings';
+import { listMessages } from '@/tests/support/alertFixtures';
 import {
   advanceTo,
-  listLogMessages,
   listSummaries,
   routeMessage,
   startScheduledApp,
@@ -82,7 +82,7 @@ describe('context switches', () => {
 
     await advanceTo(app, 'Mon 18:00');
 
-    expect(await listLogMessages(app, 'contextSwitch')).toEqual([
+    expect(await listMessages(app, 'contextSwitch')).toEqual([
       'Switched to Work, by your schedule',
       'Switched back to Default',
     ]);

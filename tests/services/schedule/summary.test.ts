@@ -3,10 +3,10 @@ import type { SimulatedApp } from '@/dev/simulatedApp';
 import { MAX_LISTED_ALERT_COUNT } from '@/lib/schedule/heldApp';
 import { HOUR_MS, MINUTE_MS } from '@/lib/schedule/interval';
 import { settingsActions } from '@/store/settings';
+import { listMessages } from '@/tests/support/alertFixtures';
 import {
   advanceTo,
   CHAT,
-  listLogMessages,
   listSummaries,
   POST,
   routeMessage,
@@ -160,7 +160,7 @@ describe('failures', () => {
     await advanceTo(app, 'Tue 07:26');
 
     expect(listSummaries(app)).toMatchObject([{ heldCount: 1 }]);
-    expect(await listLogMessages(app, 'error')).toHaveLength(1);
+    expect(await listMessages(app, 'error')).toHaveLength(1);
   });
 
   test('an alert that is held during a slow post goes into the next summary', async () => {
