@@ -42,7 +42,7 @@ export function buildNotification(
     text: (fields.text ?? '').slice(0, MAX_TEXT_LENGTH),
     bigText: (fields.bigText ?? '').slice(0, MAX_TEXT_LENGTH),
     textLines: (fields.textLines ?? [])
-      .slice(0, MAX_LINE_COUNT)
+      .slice(-MAX_LINE_COUNT)
       .map((line) => line.slice(0, MAX_LINE_LENGTH)),
     messages: (fields.messages ?? [])
       .slice(-MAX_LINE_COUNT)

@@ -41,7 +41,7 @@ export interface PostedNotification {
   /** At most MAX_TEXT_LENGTH characters, as is bigText. */
   text: string;
   bigText: string;
-  /** At most MAX_LINE_COUNT lines of MAX_LINE_LENGTH characters. */
+  /** The last MAX_LINE_COUNT lines, each cut to MAX_LINE_LENGTH. */
   textLines: string[];
   /** The last MAX_LINE_COUNT messages in the app's order, each cut to MAX_LINE_LENGTH. */
   messages: NotificationMessage[];
