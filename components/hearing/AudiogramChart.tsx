@@ -130,7 +130,9 @@ export function AudiogramChart({ thresholds }: { thresholds: Threshold[] }): Rea
           <EarLabel key={ear} ear={ear} />
         ))}
         {hasNoResponse && (
-          <Text variant="secondary">{t('hearing.audiogram.noResponseLegend')}</Text>
+          <Text variant="secondary" style={styles.centered}>
+            {t('hearing.audiogram.noResponseLegend')}
+          </Text>
         )}
       </View>
     </Panel>
@@ -140,6 +142,7 @@ export function AudiogramChart({ thresholds }: { thresholds: Threshold[] }): Rea
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: 0 },
   chart: { width: '100%', maxWidth: 420, aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
+  centered: { textAlign: 'center' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

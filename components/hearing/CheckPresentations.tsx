@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   step: { flex: 1, height: 6, borderRadius: RADIUS.full },
   currentStep: { opacity: 0.45 },
   status: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  texts: { gap: SPACING.xs, maxWidth: 320 },
+  texts: { gap: SPACING.xs },
   centered: { textAlign: 'center' },
   controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.lg },
   answer: { minHeight: 88, borderRadius: RADIUS.xl },

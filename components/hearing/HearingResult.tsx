@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Panel, PillButton, Text } from '@/components/ui';
+import { Badge, Banner, Panel, PillButton, Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { BAND_FREQUENCIES_HZ, type Band } from '@/lib/hearing/bands';
@@ -13,6 +13,7 @@ import { CalibrationChart } from './CalibrationChart';
 import { PreviewButton } from './PreviewButton';
 import { useApplyBand } from './useApplyBand';
 import { useAudioPreview, type AudioPreviewControls } from './useAudioPreview';
+import { useIsBandInUse } from './useIsBandInUse';
 
 interface BandCardProps {
   profile: HearingProfile;
@@ -20,10 +21,16 @@ interface BandCardProps {
   preview: AudioPreviewControls;
 }
 
+function InUseBadge(): ReactNode {
+  const { t } = useTranslation();
+  return <Badge isFilled tone="sound" icon="checkmark" label={t('hearing.result.inUse')} />;
+}
+
 function BestBandCard({ profile, band, preview }: BandCardProps): ReactNode {
   const { t } = useTranslation();
   const { foreground } = useTheme().colors.tones.sound;
   const name = t(`hearing.bands.${band}`);
+  const isInUse = useIsBandInUse(profile, band);
   const hz = BAND_FREQUENCIES_HZ[band];
   const ear = profile.source === 'audiogram' ? findBetterEar(profile.thresholds) : null;
   return (
@@ -32,7 +39,10 @@ function BestBandCard({ profile, band, preview }: BandCardProps): ReactNode {
         <Text variant="secondary" color={foreground}>
           {t('hearing.result.bestBand')}
         </Text>
-        <Text variant="title">{name}</Text>
+        <View style={styles.nameLine}>
+          <Text variant="title">{name}</Text>
+          {isInUse && <InUseBadge />}
+        </View>
         <Text variant="secondary" color={foreground}>
           {ear
             ? t(`hearing.result.inEar.${ear}`, { hz })
@@ -52,6 +62,7 @@ function BestBandCard({ profile, band, preview }: BandCardProps): ReactNode {
 function SpeakerBandCard({ profile, band, preview }: BandCardProps): ReactNode {
   const { t } = useTranslation();
   const applyBand = useApplyBand();
+  const isInUse = useIsBandInUse(profile, band);
   const name = t(`hearing.bands.${band}`);
   return (
     <Panel tone="plain" style={styles.speakerCard}>
@@ -70,11 +81,16 @@ function SpeakerBandCard({ profile, band, preview }: BandCardProps): ReactNode {
         />
       </View>
       <Text variant="secondary">{t('hearing.result.speakerBandHint')}</Text>
-      <PillButton
-        label={t('hearing.result.useSpeakerBand', { band: name })}
-        onPress={() => applyBand(profile, band)}
-        style={styles.speakerAction}
-      />
+      <View style={styles.speakerAction}>
+        {isInUse ? (
+          <InUseBadge />
+        ) : (
+          <PillButton
+            label={t('hearing.result.useSpeakerBand', { band: name })}
+            onPress={() => applyBand(profile, band)}
+          />
+        )}
+      </View>
     </Panel>
   );
 }
@@ -107,6 +123,7 @@ export function HearingResult({ profile }: { profile: HearingProfile }): ReactNo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   speakerCard: { gap: SPACING.sm, paddingHorizontal: 17 },
-  speakerAction: { alignSelf: 'flex-start' },
+  speakerAction: { alignItems: 'flex-start' },
 });

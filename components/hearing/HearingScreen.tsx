@@ -7,11 +7,11 @@ import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { HearingProfile } from '@/lib/hearing/schema';
+import { ApplyBandButton } from './ApplyBandButton';
 import { DeleteResultsMenu } from './DeleteResultsMenu';
 import { HearingIntro } from './HearingIntro';
 import { HearingResult } from './HearingResult';
 import { MedicalNotice } from './MedicalNotice';
-import { useApplyBand } from './useApplyBand';
 
 const SOURCES: HearingProfile['source'][] = ['calibration', 'audiogram'];
 
@@ -19,7 +19,6 @@ export function HearingScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useTimeFormat();
   const now = useNow();
-  const applyBand = useApplyBand();
   const audiogramGate = usePremiumGate('audiogram');
   const profile = useAppSelector((state) => state.settings.hearingProfile);
   const [source, setSource] = useState(profile?.source ?? 'calibration');
@@ -32,12 +31,7 @@ export function HearingScreen(): ReactNode {
   }
 
   function renderFooter(): ReactNode {
-    const bestBand = result?.bestBand;
-    if (result && bestBand) {
-      return (
-        <Button label={t('hearing.apply.action')} onPress={() => applyBand(result, bestBand)} />
-      );
-    }
+    if (result?.bestBand) return <ApplyBandButton profile={result} band={result.bestBand} />;
     return (
       <Button
         icon={isLocked ? 'lock-closed' : undefined}

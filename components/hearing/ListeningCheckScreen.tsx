@@ -8,11 +8,11 @@ import { createHearingProfile } from '@/lib/hearing/bestBand';
 import { listCalibrationThresholds, type Calibration } from '@/lib/hearing/calibration';
 import type { HearingProfile } from '@/lib/hearing/schema';
 import { settingsActions } from '@/store/settings';
+import { ApplyBandButton } from './ApplyBandButton';
 import { CheckPreparation } from './CheckPreparation';
 import { CheckPresentations } from './CheckPresentations';
 import { HearingResult } from './HearingResult';
 import { MedicalNotice } from './MedicalNotice';
-import { useApplyBand } from './useApplyBand';
 
 function CheckResult({
   profile,
@@ -22,21 +22,16 @@ function CheckResult({
   hasAudiogram: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const applyBand = useApplyBand();
   const { bestBand } = profile;
-
-  async function closeResult(): Promise<void> {
-    if (!bestBand || (await applyBand(profile, bestBand))) goBack();
-  }
-
   return (
     <Screen
       title={t('hearing.check.title')}
       footer={
-        <Button
-          label={t(bestBand ? 'hearing.apply.action' : 'common.done')}
-          onPress={closeResult}
-        />
+        bestBand ? (
+          <ApplyBandButton profile={profile} band={bestBand} />
+        ) : (
+          <Button label={t('common.done')} onPress={goBack} />
+        )
       }
     >
       {hasAudiogram && bestBand && <Notice message={t('hearing.check.audiogramKept')} />}

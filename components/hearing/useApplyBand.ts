@@ -10,8 +10,8 @@ import { BEST_BAND_CHOICE } from '@/lib/patterns/tone';
 import { listAppLabels } from '@/lib/patterns/usage';
 import { settingsActions } from '@/store/settings';
 
-/** Resolves to false if the user declines to replace an audiogram or a band that they chose. */
-type ApplyBand = (profile: HearingProfile, band: Band) => Promise<boolean>;
+/** Asks first if it would replace an audiogram or a band that the user chose. */
+type ApplyBand = (profile: HearingProfile, band: Band) => Promise<void>;
 
 export function useApplyBand(): ApplyBand {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function useApplyBand(): ApplyBand {
         message: warnings.join(' '),
         confirmLabel: t('hearing.apply.confirm'),
       }));
-    if (!isConfirmed) return false;
+    if (!isConfirmed) return;
 
     const choice = band === profile.bestBand ? BEST_BAND_CHOICE : { band, followsBestBand: false };
     dispatch(settingsActions.hearingProfileSaved(profile));
@@ -55,6 +55,5 @@ export function useApplyBand(): ApplyBand {
         band: bandName,
       }),
     });
-    return true;
   };
 }

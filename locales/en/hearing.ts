@@ -4,7 +4,7 @@ export const hearing = {
   tabs: { label: 'Way to find your band', calibration: 'Listening check', audiogram: 'Audiogram' },
   bands: { low: 'Low', midLow: 'Mid-low', mid: 'Mid', midHigh: 'Mid-high', high: 'High' },
   frequency: '{{hz}} Hz',
-  bandAndFrequency: '{{band}}, {{hz}} Hz',
+  bandAndFrequency: '{{band}}, {{hz}}\u00A0Hz',
   ears: { right: 'Right ear', left: 'Left ear' },
   preview: {
     play: 'Play {{name}}',
@@ -38,6 +38,7 @@ export const hearing = {
     bestBand: 'Your best band',
     inEar: { right: '{{hz}} Hz, in your right ear', left: '{{hz}} Hz, in your left ear' },
     throughSpeaker: '{{hz}} Hz, through this phone’s speaker',
+    inUse: 'In use',
     noBandTitle: 'No band to suggest',
     noBandMessage:
       'Sound may not reach you reliably. Flash and vibration will serve you better for every alert.',
@@ -62,7 +63,7 @@ export const hearing = {
     deleted: 'Hearing results deleted',
   },
   apply: {
-    action: 'Use this band for my alerts',
+    action: 'Use {{band}} for my alerts',
     confirmTitle: 'Use the {{band}} band?',
     confirm: 'Use this band',
     replacesAudiogram: 'This replaces the audiogram that you entered.',
@@ -85,7 +86,7 @@ export const hearing = {
       },
       volume: {
         title: 'Set the volume',
-        hint: 'Play the sample, make it clear but comfortable, and keep it there',
+        hint: 'Play the sample and make it clear but comfortable',
       },
     },
     sample: 'the sample',

@@ -20,8 +20,8 @@ testJourney(
         await page.getByRole('button', { name, exact: true }).click();
       }
     }
-    await page.getByRole('button', { name: 'Use this band for my alerts' }).click();
-    await page.getByText('Your alert sounds now use the Mid-high band').waitFor();
+    await page.getByText('In use').last().waitFor();
+    await page.getByRole('button', { name: 'Done' }).click();
 
     await postNotification({ packageName: PACKAGE_NAME });
 

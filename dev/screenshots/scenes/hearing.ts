@@ -29,8 +29,15 @@ function buildOptions(
   );
   const createdAt = Date.parse('2027-02-12T10:00:00Z');
   const hearingProfile = createHearingProfile({ id: 'profile', source, thresholds, createdAt });
-  return { settings: buildSettings({ hearingProfile }) };
+  return {
+    settings: buildSettings({
+      hearingProfile,
+      apps: [{ packageName: 'org.example.chat', channels: ['sound'] }],
+    }),
+  };
 }
+
+const SLOPING_AUDIOGRAM = buildOptions('audiogram', [30, 45, 40, 55, 85], [55, 65, 80, 100]);
 
 /** Returns while the tone after `answerCount` answers plays. */
 async function runCheck({ page, advanceTime }: Preview, answerCount = 0): Promise<void> {
@@ -54,8 +61,14 @@ export const scenes: Scene[] = [
   {
     name: 'result-speaker-band',
     route: '/hearing',
-    options: buildOptions('audiogram', [30, 45, 40, 55, 85], [55, 65, 80, 100]),
+    options: SLOPING_AUDIOGRAM,
     isFullHeight: true,
+  },
+  {
+    name: 'result-speaker-band-in-use',
+    route: '/hearing',
+    options: SLOPING_AUDIOGRAM,
+    steps: ({ page }) => page.getByRole('button', { name: 'Use Mid instead' }).click(),
   },
   {
     name: 'result-check',

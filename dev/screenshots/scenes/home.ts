@@ -22,7 +22,7 @@ export const scenes: Scene[] = [
     isFullHeight: true,
     options: { isPremium: false, settings: freeSettings },
   },
-  { name: 'long-names', route: '/', options: LONG_NAMES_SAMPLE },
+  { name: 'long-names', route: '/', options: LONG_NAMES_SAMPLE, isFullHeight: true },
   { name: 'many-rules', route: '/', options: buildLargeSample() },
   {
     name: 'ringing',

@@ -64,13 +64,21 @@ test('saves typed values, blanks and no response', async () => {
   });
 });
 
-test('an out-of-range value names its cell and is not saved', async () => {
-  const app = await renderApp({ route: '/hearing/audiogram' });
+test.each(['125', '3 5'])('"%s" gets an error that names its cell', async (text) => {
+  await renderApp({ route: '/hearing/audiogram' });
 
-  typeCell('Left ear, 1000 Hz', '125');
+  typeCell('Left ear, 1000 Hz', text);
+
   expect(screen.getByRole('alert')).toHaveTextContent(
     /Left ear, 1000 Hz: enter a number from -10 to 120/,
   );
+});
+
+test('an invalid cell blocks saving the valid ones', async () => {
+  const app = await renderApp({ route: '/hearing/audiogram' });
+  typeCell('Left ear, 500 Hz', '40');
+  typeCell('Left ear, 1000 Hz', '125');
+
   await pressControl(app, 'Save');
 
   expect(app.getState().settings.hearingProfile).toBeNull();
@@ -103,18 +111,29 @@ test('the result names the best band’s frequency and ear', async () => {
   expect(screen.getByText('250 Hz, in your left ear')).toBeOnTheScreen();
 });
 
-test('using the band names an app with a fixed band, then retunes it', async () => {
+describe('with an app that has a fixed band', () => {
   const tone = createTone({ band: 'high', beepMs: 300, beeps: 3, followsBestBand: false });
-  const app = await renderResult({
+  const fields: SettingsFields = {
     tones: [tone],
     apps: [{ packageName: 'org.example.chat', channels: ['sound'], routing: { toneId: tone.id } }],
+  };
+
+  test('using the best band first names that app', async () => {
+    const app = await renderResult(fields);
+
+    await pressControl(app, 'Use Low for my alerts');
+
+    expect(screen.getByText('This changes the band that you chose for Chat.')).toBeOnTheScreen();
   });
-  await pressControl(app, 'Use this band for my alerts');
-  expect(screen.getByText('This changes the band that you chose for Chat.')).toBeOnTheScreen();
 
-  await pressControl(app, 'Use this band');
+  test('confirming retunes that app', async () => {
+    const app = await renderResult(fields);
+    await pressControl(app, 'Use Low for my alerts');
 
-  expect([...app.phone.state.tones.keys()]).toEqual(['v1-250-300-200']);
+    await pressControl(app, 'Use this band');
+
+    expect([...app.phone.state.tones.keys()]).toEqual(['v1-250-300-200']);
+  });
 });
 
 test('the speaker band can be used instead', async () => {
@@ -123,6 +142,21 @@ test('the speaker band can be used instead', async () => {
   await pressControl(app, 'Use Mid instead');
 
   expect([...app.phone.state.tones.keys()]).toEqual(['v1-1000-300-200']);
+});
+
+test('a band that every alert uses is marked and not offered again', async () => {
+  await renderResult({ apps: [{ packageName: 'chat', channels: ['sound'] }] });
+
+  expect(screen.getByText('In use')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Use Low for my alerts' })).toBeNull();
+});
+
+test('the best band is offered again after the speaker band is used', async () => {
+  const app = await renderResult({ apps: [{ packageName: 'chat', channels: ['sound'] }] });
+
+  await pressControl(app, 'Use Mid instead');
+
+  expect(screen.getByRole('button', { name: 'Use Low for my alerts' })).toBeOnTheScreen();
 });
 
 test('the results can be deleted', async () => {

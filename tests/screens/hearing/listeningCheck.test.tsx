@@ -153,7 +153,7 @@ test('the result never says dB', async () => {
 test('a result replaces an audiogram only after a confirmation', async () => {
   const app = await beginCheck({ settings: buildSettings({ hearingProfile: AUDIOGRAM }) });
   await answerTones(app, 'Heard', 24);
-  await pressControl(app, 'Use this band for my alerts');
+  await pressControl(app, 'Use Mid for my alerts');
   expect(app.getState().settings.hearingProfile).toEqual(AUDIOGRAM);
 
   await pressControl(app, 'Use this band');
