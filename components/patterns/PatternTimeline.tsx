@@ -13,6 +13,7 @@ import { getChannelTestId, usePlayingTest } from './usePatternTest';
 
 const ICON_SIZE = 28;
 const TRACK_HEIGHT = 24;
+const EMPTY_AXIS_MS = 1000;
 
 interface LaneProps {
   pattern: ChannelPattern;
@@ -61,7 +62,7 @@ interface PatternTimelineProps extends Pick<LaneProps, 'testId' | 'selectedIndex
 /** Patterns on one time axis, with a playhead while the test `testId` plays. */
 export function PatternTimeline({ patterns, ...laneProps }: PatternTimelineProps): ReactNode {
   const { t } = useTranslation();
-  const ticks = listAxisTicks(getLongestDuration(patterns));
+  const ticks = listAxisTicks(getLongestDuration(patterns) || EMPTY_AXIS_MS);
   const description = patterns.map((pattern) => describePattern(t, pattern)).join(', ');
   return (
     <View accessible role="img" accessibilityLabel={description} style={styles.timeline}>

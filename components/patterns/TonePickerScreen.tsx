@@ -48,9 +48,22 @@ function TonePicker({ routingRule, appLabel }: LabeledRoutingRule): ReactNode {
     setEdits((previous) => ({ ...previous, ...changes }));
   }
 
+  function switchSoundOn(): void {
+    dispatch(
+      settingsActions.routingRuleChanged({ id: routingRule.id, changes: { soundOn: true } }),
+    );
+  }
+
   function saveTone(): void {
     dispatch(settingsActions.toneChosen({ routingRuleId: routingRule.id, options: tone }));
-    showToast({ message: t('patterns.tone.saved') });
+    showToast(
+      routingRule.soundOn
+        ? { message: t('patterns.tone.saved') }
+        : {
+            message: t('patterns.tone.savedWhileOff', { app: appLabel }),
+            action: { label: t('patterns.picker.turnOn'), onPress: switchSoundOn },
+          },
+    );
     allowLeaving();
     goBack();
   }

@@ -8,6 +8,8 @@ import { resolveBand } from '@/lib/patterns/tone';
 import type { RoutingRule } from '@/lib/routing/schema';
 import { getPatternName } from './patternCatalog';
 
+const SPELLED_COUNT_KEYS = ['once', 'twice', 'threeTimes'] as const;
+
 export function getBlinkName(t: TFunction, rule: RoutingRule, settings: PatternSettings): string {
   return getPatternName(t, { kind: 'blink', id: rule.blinkPatternId }, settings);
 }
@@ -39,8 +41,9 @@ function describeAction(
       : t('patterns.phrases.ownVibration', { name: getVibrationName(t, rule, settings) });
   }
   const { beeps } = getTone(rule.toneId, settings);
-  return beeps === 1 || beeps === 2 || beeps === 3
-    ? t(`patterns.phrases.fewBeeps.${beeps}`)
+  const countKey = SPELLED_COUNT_KEYS[beeps - 1];
+  return countKey
+    ? t(`patterns.phrases.fewBeeps.${countKey}`)
     : t('patterns.phrases.manyBeeps', { beeps });
 }
 

@@ -11,7 +11,6 @@ const LIMITS = { maxLength: MAX_KEYWORD_LENGTH, maxCount: MAX_KEYWORD_COUNT };
 interface KeywordInputProps {
   label: string;
   existingKeywords: readonly string[];
-  autoFocus?: boolean;
   onAdd(keyword: string): void;
   /** Reports the text that is typed and not yet added, so that the caller does not lose it. */
   onDraftChange?(text: string): void;
@@ -20,7 +19,6 @@ interface KeywordInputProps {
 export function KeywordInput({
   label,
   existingKeywords,
-  autoFocus,
   onAdd,
   onDraftChange,
 }: KeywordInputProps): ReactNode {
@@ -52,7 +50,6 @@ export function KeywordInput({
           accessibilityLabel={label}
           value={text}
           hasError={problem !== null}
-          autoFocus={autoFocus}
           autoCapitalize="none"
           returnKeyType="done"
           submitBehavior="submit"

@@ -58,7 +58,6 @@ export function KeywordSheet({ appRule, onClose }: KeywordSheetProps): ReactNode
       <KeywordInput
         label={t('rules.keywords.field')}
         existingKeywords={listKeywords(appRule)}
-        autoFocus
         onAdd={addKeyword}
         onDraftChange={(text) => {
           draft.current = text;

@@ -34,7 +34,7 @@ export const patterns = {
       vibration: 'vibrate in the rhythm of “{{name}}”',
       sound: 'beep in the rhythm of “{{name}}”',
     },
-    fewBeeps: { 1: 'beep once', 2: 'beep twice', 3: 'beep three times' },
+    fewBeeps: { once: 'beep once', twice: 'beep twice', threeTimes: 'beep three times' },
     manyBeeps: 'beep {{beeps}} times',
   },
   pulses: {
@@ -185,5 +185,6 @@ export const patterns = {
     beepMs: 'Length of a beep',
     beepCount: 'Number of beeps',
     saved: 'Sound saved',
+    savedWhileOff: 'Saved, but Sound is off for {{app}}',
   },
 } as const;

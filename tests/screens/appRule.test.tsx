@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSettings } from '@/dev/buildSettings';
 import { listEvents } from '@/dev/observeAlerts';
+import { DEFAULT_TONE } from '@/lib/patterns/presets';
+import { createTone } from '@/lib/patterns/tone';
 import { CHAT, listActions } from '@/tests/support/alertFixtures';
 import { pressControl } from '@/tests/support/pressControl';
 import { renderApp } from '@/tests/support/renderApp';
@@ -36,6 +38,17 @@ describe('the sentence', () => {
     await pressControl(app, 'Flash', 'switch');
 
     expect(screen.getByText('Chat will flash twice and vibrate twice.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [2, 'Chat will beep twice.'],
+    [4, 'Chat will beep 4 times.'],
+  ])('words %d beeps as "%s"', async (beeps, expected) => {
+    const tone = createTone({ ...DEFAULT_TONE, beeps });
+
+    await renderRule({ channels: ['sound'], routing: { toneId: tone.id } }, { tones: [tone] });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('says when every channel is off', async () => {

@@ -135,11 +135,19 @@ describe('blink editor', () => {
     expect(app.getState().settings.blinkPatterns).toMatchObject([PORCH, { name: 'Porch 2' }]);
   });
 
-  test('deleting a pattern in use names its apps and gives them the default', async () => {
+  test('the deletion dialog names the apps that use the pattern', async () => {
+    const app = await renderEditor('blink/porch');
+    await pressControl(app, 'More options');
+
+    await pressControl(app, 'Delete pattern', 'menuitem');
+
+    expect(screen.getByText(/Chat will use “Double blink” instead/)).toBeOnTheScreen();
+  });
+
+  test('deleting a pattern in use gives its apps the default', async () => {
     const app = await renderEditor('blink/porch');
     await pressControl(app, 'More options');
     await pressControl(app, 'Delete pattern', 'menuitem');
-    expect(screen.getByText(/Chat will use “Double blink” instead/)).toBeOnTheScreen();
 
     await pressControl(app, 'Delete');
 

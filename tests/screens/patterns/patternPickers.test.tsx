@@ -92,6 +92,15 @@ test('the Tone Picker saves the speaker band, the length and the beeps', async (
   ]);
 });
 
+test('saving a tone while sound is off offers to turn it on', async () => {
+  const app = await renderRoute('/signature/chat-default/tone');
+  await pressControl(app, 'Save');
+
+  await pressControl(app, 'Turn it on');
+
+  expect(getRoutingRule(app)?.soundOn).toBe(true);
+});
+
 test('Test plays an unsaved tone through the alarm player', async () => {
   const app = await renderRoute('/signature/chat-default/tone');
   await pressControl(app, /^High/, 'radio');
