@@ -6,6 +6,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = SPACING.xs;
+/** At large text, this many options wrap to stay in view. More than that scroll. */
+const MAX_WRAPPED_OPTION_COUNT = 4;
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -24,8 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   role = 'tab',
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, isLargeText } = useTheme();
-  // Every value to choose from stays in view, while a long list of tabs can scroll.
-  const isWrapped = isLargeText && role === 'radio';
+  const isWrapped = isLargeText && options.length <= MAX_WRAPPED_OPTION_COUNT;
   const scrollView = useRef<ScrollView>(null);
   const [trackWidth, setTrackWidth] = useState(0);
   const [centers, setCenters] = useState<Partial<Record<Value, number>>>({});
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
   segments: { flexGrow: 1, flexDirection: 'row', padding: TRACK_PADDING },
   wrappedTrack: { borderRadius: RADIUS.xl },
   wrappedSegments: { flexWrap: 'wrap' },
-  wrappedSegment: { minWidth: '50%', maxWidth: '100%' },
+  wrappedSegment: { minWidth: '40%', maxWidth: '100%' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -47,7 +47,7 @@ export function SliderRow({
   accessibilityLabel = label,
 }: SliderRowProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, isLargeText } = useTheme();
   const [typedText, setTypedText] = useState<string | null>(null);
   const problem =
     typedText === null ? null : findProblem(parseNumber(typedText, unit), range, step);
@@ -74,10 +74,19 @@ export function SliderRow({
 
   return (
     <View style={styles.row}>
-      <View style={styles.header}>
-        <Text variant="bodyStrong" style={styles.label}>
-          {label}
-        </Text>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        {/* Android scrolls only the field above the keyboard, which would hide an error below. */}
+        <View style={!isLargeText && styles.texts}>
+          <Text variant="bodyStrong">{label}</Text>
+          {problem && (
+            <FieldError
+              message={t(`common.number.${problem}`, {
+                min: range.min,
+                max: formatQuantity(range.max, unit),
+              })}
+            />
+          )}
+        </View>
         <FramedInput
           variant="label"
           accessibilityLabel={accessibilityLabel}
@@ -109,16 +118,6 @@ export function SliderRow({
         thumbSize={THUMB_SIZE}
         style={styles.slider}
       />
-      {problem && (
-        <View style={styles.error}>
-          <FieldError
-            message={t(`common.number.${problem}`, {
-              min: range.min,
-              max: formatQuantity(range.max, unit),
-            })}
-          />
-        </View>
-      )}
     </View>
   );
 }
@@ -126,7 +125,8 @@ export function SliderRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SIZES.rowPadding, paddingTop: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  label: { flex: 1 },
+  stackedHeader: { gap: SPACING.xs },
+  texts: { flex: 1 },
   input: {
     minHeight: 40,
     paddingHorizontal: SPACING.xs,
@@ -135,5 +135,4 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   slider: { height: SIZES.touchTarget, marginTop: -SPACING.xs },
-  error: { paddingBottom: SPACING.md },
 });

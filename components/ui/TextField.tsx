@@ -28,7 +28,7 @@ export function FramedInput({
 }: InputProps & { hasError: boolean }): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validColor = isFocused ? colors.primary : colors.border;
+  const validColor = isFocused ? colors.primary : colors.inputBorder;
   const borderColor = hasError ? colors.tones.danger.foreground : validColor;
   return (
     <Input

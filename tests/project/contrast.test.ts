@@ -52,6 +52,7 @@ function listGraphicPairs(colors: Colors): ColorPair[] {
     ['accent on hero', colors.accent, colors.hero],
     ['the phone calls icon', colors.onHero, colors.phoneCalls],
     ['the thumb of a switch that is off', colors.textSecondary, colors.border],
+    ['the border of an input', colors.inputBorder, colors.card],
   ];
 }
 
