@@ -17,6 +17,7 @@ import { createScheduler } from './schedule/scheduler';
 import type { Service, ServiceDependencies } from './service';
 import type { ActivityLog } from './storage/activityLog';
 import { createStorage } from './storage/createStorage';
+import { NewerFormatError } from './storage/rowFormat';
 import { createTaskTracker } from './taskTracker';
 import { createToneLibrary } from './toneLibrary';
 
@@ -89,10 +90,12 @@ export function createRuntime(ports: Ports): Runtime {
       await Promise.all(
         allServices.filter((service) => service !== storage).map((service) => service.load?.()),
       );
-    } catch {
+    } catch (error) {
       // Events stay unacknowledged, so Kotlin plays the fallback and reports that alerts stopped.
       startup = null;
-      store.dispatch(startupStatusChanged('failed'));
+      store.dispatch(
+        startupStatusChanged(error instanceof NewerFormatError ? 'outdated' : 'failed'),
+      );
       return;
     }
     ports.lifecycle.addChangeListener((isForeground) => {

@@ -1,7 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `failed` means that storage could not be read. Nothing is written until a retry succeeds. */
-type StartupStatus = 'loading' | 'ready' | 'failed';
+/**
+ * `failed` means that storage could not be read, and `outdated` that a newer version wrote it.
+ * Nothing is written until a retry succeeds.
+ */
+type StartupStatus = 'loading' | 'ready' | 'failed' | 'outdated';
 
 export const startupSlice = createSlice({
   name: 'startup',

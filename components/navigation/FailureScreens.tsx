@@ -3,10 +3,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, Screen, showToast } from '@/components/ui';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useAppSelector } from '@/hooks/useStore';
 
 export function StartupFailedScreen(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const isOutdated = useAppSelector((state) => state.startup === 'outdated');
 
   async function retryStartup(): Promise<void> {
     await runtime.start();
@@ -15,6 +17,18 @@ export function StartupFailedScreen(): ReactNode {
     }
   }
 
+  if (isOutdated) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="arrow-up-circle"
+          tone="warning"
+          title={t('settings.storage.newerFormat.title')}
+          message={t('settings.storage.newerFormat.body')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <ErrorState

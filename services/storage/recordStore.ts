@@ -4,6 +4,7 @@ import type { TaskTracker } from '@/services/taskTracker';
 import {
   FORMAT_VERSION_KEY,
   INVALID_RECORD_PREFIX,
+  NewerFormatError,
   parseRow,
   STORAGE_FORMAT_VERSION,
   TOMBSTONE,
@@ -70,7 +71,9 @@ export function createRecordStore(
     const formatVersion = Number(versionRows[0]?.[1]);
     if (formatVersion > STORAGE_FORMAT_VERSION) {
       onProblem({ type: 'newerFormat' });
-      throw new Error(`Stored format ${formatVersion} is newer than ${STORAGE_FORMAT_VERSION}`);
+      throw new NewerFormatError(
+        `Stored format ${formatVersion} is newer than ${STORAGE_FORMAT_VERSION}`,
+      );
     }
     keys.forEach((key) => storedKeys.add(key));
   }

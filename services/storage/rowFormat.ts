@@ -11,6 +11,8 @@ export const INVALID_RECORD_PREFIX = 'invalid/';
  */
 export const TOMBSTONE = '';
 
+export class NewerFormatError extends Error {}
+
 export function parseRow<T>(text: string, schema: z.ZodType<T>): { record: T } | null {
   try {
     return { record: schema.parse(JSON.parse(text)) };

@@ -14,6 +14,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'startup-outdated',
+    route: '/',
+    steps: async ({ page, evaluate }) => {
+      await evaluate((app) => void app.phone.state.storage.set('formatVersion', '2'));
+      await evaluate((app) => app.restartProcess());
+      await page.getByRole('heading', { name: 'Update Beckon' }).waitFor();
+    },
+  },
+  {
     name: 'screen-failed',
     route: '/',
     steps: async ({ page, evaluate, errors }) => {

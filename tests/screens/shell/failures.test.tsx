@@ -56,6 +56,15 @@ describe('when storage cannot be read at start-up', () => {
   });
 });
 
+test('data of a newer version asks for an update', async () => {
+  const app = await renderApp({ settings });
+  app.phone.state.storage.set('formatVersion', '2');
+
+  await app.restartProcess();
+
+  expect(screen.getByRole('heading', { name: /^Update Beckon/ })).toBeOnTheScreen();
+});
+
 describe('when a screen throws while rendering', () => {
   afterEach(() => jest.restoreAllMocks());
 
