@@ -5,7 +5,7 @@ import { getTextChecksum, isSameText, type PostText } from './postText';
 
 export const MAX_RINGING_MS = 2 * MINUTE_MS;
 /** Apps cancel and repost chats, so a removed key's message ids are kept this long. */
-export const MESSAGE_RETENTION_MS = DAY_MS;
+const MESSAGE_RETENTION_MS = DAY_MS;
 /** Twice the 25 messages that Android keeps in one notification. */
 export const MAX_MESSAGE_ID_COUNT = 50;
 

@@ -2,6 +2,7 @@ import {
   DEFAULT_BLINK_PATTERN_ID,
   DEFAULT_TONE_ID,
   DEFAULT_VIBRATION_PATTERN_ID,
+  STRONGEST_BLINK_PATTERN_ID,
   STRONGEST_VIBRATION_PATTERN_ID,
 } from './presetIds';
 import {
@@ -20,7 +21,7 @@ export const BLINK_PRESETS = {
   'blink-glow': { onMs: 2000, offMs: 300, repeat: 1, maxDurationMs: 10000 },
   'blink-flicker': { onMs: 100, offMs: 250, repeat: 10, maxDurationMs: 10000 },
   'blink-lighthouse': { onMs: 1000, offMs: 1000, repeat: 4, maxDurationMs: 10000 },
-  'blink-wake': { onMs: 400, offMs: 350, repeat: 20, maxDurationMs: 20000 },
+  [STRONGEST_BLINK_PATTERN_ID]: { onMs: 400, offMs: 350, repeat: 20, maxDurationMs: 20000 },
 } satisfies Record<string, BlinkTiming>;
 export type BlinkPresetId = keyof typeof BLINK_PRESETS;
 

@@ -1,4 +1,7 @@
-import { STRONGEST_VIBRATION_PATTERN_ID } from '@/lib/patterns/presetIds';
+import {
+  STRONGEST_BLINK_PATTERN_ID,
+  STRONGEST_VIBRATION_PATTERN_ID,
+} from '@/lib/patterns/presetIds';
 import { DEFAULT_REMINDER } from './defaults';
 import type { AppRule, RoutingRule } from './schema';
 
@@ -9,6 +12,7 @@ export function toNeverMissRouting(rule: RoutingRule, hasTorch: boolean): Routin
   return {
     ...rule,
     flashOn: rule.flashOn || hasTorch,
+    blinkPatternId: rule.flashOn ? rule.blinkPatternId : STRONGEST_BLINK_PATTERN_ID,
     vibrateOn: true,
     vibrationPatternId: STRONGEST_VIBRATION_PATTERN_ID,
     followsBlinkRhythm: false,

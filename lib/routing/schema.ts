@@ -9,7 +9,7 @@ import {
 import { urgencySchema } from '@/lib/urgency/urgency';
 
 export const MAX_LABEL_LENGTH = 200;
-export const COOLDOWN_RANGE_MS = { min: 0, max: 300000 } as const;
+const COOLDOWN_RANGE_MS = { min: 0, max: 300000 } as const;
 export const REMINDER_LIMITS = {
   intervalMinutes: { min: 1, max: 15 },
   maxCount: { min: 1, max: 30 },

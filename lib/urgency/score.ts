@@ -74,7 +74,7 @@ export function sumPoints(parts: ScorePart[]): number {
   return roundToHundredths(parts.reduce((sum, { points }) => sum + points, 0));
 }
 
-export function getUrgencyOfScore(score: number): Urgency {
+function getUrgencyOfScore(score: number): Urgency {
   if (score >= MIN_SCORES.critical) return 'critical';
   if (score >= MIN_SCORES.high) return 'high';
   return score >= MIN_SCORES.normal ? 'normal' : 'low';

@@ -201,6 +201,7 @@ describe('Never miss this', () => {
       flashOn: true,
       vibrateOn: true,
       soundOn: false,
+      blinkPatternId: 'blink-wake',
       vibrationPatternId: 'vibration-wake',
       minUrgency: 'normal',
       reminder: { intervalMinutes: 2, maxCount: 10 },
