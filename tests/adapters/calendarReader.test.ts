@@ -64,15 +64,13 @@ test.each(['arab', 'arabext', 'beng', 'deva', 'mlym', 'mymr', 'olck', 'thai', 't
     const localizeDigits = (text: string) => text.replace(/\d/g, (digit) => format(Number(digit)));
     const endDate = '2027-03-01T18:46:59.000Z';
     const reader = createReader({});
-    jest
-      .mocked(Calendar.listEvents)
-      .mockResolvedValue([
-        {
-          ...STANDUP,
-          startDate: localizeDigits(STANDUP.startDate),
-          endDate: localizeDigits(endDate),
-        } as Calendar.ExpoCalendarEvent,
-      ]);
+    jest.mocked(Calendar.listEvents).mockResolvedValue([
+      {
+        ...STANDUP,
+        startDate: localizeDigits(STANDUP.startDate),
+        endDate: localizeDigits(endDate),
+      } as Calendar.ExpoCalendarEvent,
+    ]);
 
     expect(await reader.currentEvents(STANDUP_START)).toMatchObject([
       { start: STANDUP_START, end: Date.parse(endDate) },
