@@ -20,27 +20,30 @@ const WORD = new RegExp(
  * Puts a tab, which normalised text never holds, before each word. A substring search then finds
  * a keyword only at the start of a word, unless it starts with a symbol or an unspaced script.
  */
-function toSearchForm(text: string): string {
-  return normalizeText(text).replace(WORD, '\t$&');
+function markWordStarts(normalizedText: string): string {
+  return normalizedText.replace(WORD, '\t$&');
 }
 
-const searchFormsByList = new WeakMap<string[], string[]>();
+const normalizedKeywordsByList = new WeakMap<string[], string[]>();
 
-function getSearchForms(keywords: string[]): string[] {
-  let searchForms = searchFormsByList.get(keywords);
-  if (!searchForms) {
-    searchForms = keywords.map(toSearchForm);
-    searchFormsByList.set(keywords, searchForms);
+function getNormalizedKeywords(keywords: string[]): string[] {
+  let normalizedKeywords = normalizedKeywordsByList.get(keywords);
+  if (!normalizedKeywords) {
+    normalizedKeywords = keywords.map(normalizeText);
+    normalizedKeywordsByList.set(keywords, normalizedKeywords);
   }
-  return searchForms;
+  return normalizedKeywords;
 }
 
-function filterMatching(keywords: string[], searchText: string): string[] {
-  const searchForms = getSearchForms(keywords);
-  return keywords.filter((_keyword, index) => {
-    const searchForm = searchForms[index];
-    return !!searchForm && searchText.includes(searchForm);
-  });
+/** Marking words is the slow step, so it waits until a keyword occurs in the text at all. */
+function createKeywordFinder(texts: string[]): (normalizedKeyword: string) => boolean {
+  const searchText = texts.filter(Boolean).map(normalizeText).join('\n');
+  let markedText: string | undefined;
+  return (keyword) => {
+    if (keyword === '' || !searchText.includes(keyword)) return false;
+    markedText ??= markWordStarts(searchText);
+    return markedText.includes(markWordStarts(keyword));
+  };
 }
 
 export function listKeywords(lists: KeywordLists): string[] {
@@ -50,11 +53,17 @@ export function listKeywords(lists: KeywordLists): string[] {
 /** The keywords of each kind that occur in one of `texts`, as the user typed them. */
 export function matchKeywords(lists: KeywordLists, texts: string[]): KeywordLists {
   const hasKeywords = KEYWORD_KINDS.some((kind) => lists[kind].length > 0);
-  const searchText = hasKeywords ? texts.filter(Boolean).map(toSearchForm).join('\n') : '';
+  const isFound = createKeywordFinder(hasKeywords ? texts : []);
+
+  function filterFound(keywords: string[]): string[] {
+    const normalizedKeywords = getNormalizedKeywords(keywords);
+    return keywords.filter((_keyword, index) => isFound(normalizedKeywords[index] ?? ''));
+  }
+
   return {
-    keywords: filterMatching(lists.keywords, searchText),
-    criticalKeywords: filterMatching(lists.criticalKeywords, searchText),
-    muteKeywords: filterMatching(lists.muteKeywords, searchText),
+    keywords: filterFound(lists.keywords),
+    criticalKeywords: filterFound(lists.criticalKeywords),
+    muteKeywords: filterFound(lists.muteKeywords),
   };
 }
 

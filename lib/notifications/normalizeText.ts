@@ -1,5 +1,5 @@
 /** Combining accents, variation selectors (which follow many emoji) and format characters. */
-const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\ufe00-\ufe0f]|\p{Cf}/gu;
+const IGNORED_CHARACTERS = /[\p{Cf}\u0300-\u036f\ufe00-\ufe0f]/gu;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 const NON_ASCII = /[^\n\x20-\x7e]/;
 
