@@ -34,7 +34,7 @@ export function createFakePermissions(
     },
     revokePermission(permission) {
       state.permissions[permission] = false;
-      if (permission === 'notificationAccess') listener.disconnect();
+      if (permission === 'notificationAccess') listener.disconnectIfConnected();
       changed.emit();
     },
   };

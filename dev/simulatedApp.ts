@@ -45,7 +45,7 @@ export interface SimulatedApp {
   getState(): RootState;
   advanceTime(durationMs: number): Promise<void>;
   /** Delivers the queued events and lets promises settle. No time passes. */
-  settle(): Promise<void>;
+  flushEvents(): Promise<void>;
   /** Posts, settles and returns the notification's key. */
   postNotification(fields: NotificationFields): Promise<string>;
   /** Kills the process and starts a new one on the same phone. */
@@ -65,7 +65,7 @@ export function createSimulatedApp(
     void runtime.start();
     return runtime;
   });
-  const settle = (): Promise<void> => phone.advanceTime(0);
+  const flushEvents = (): Promise<void> => phone.advanceTime(0);
   phone.startProcess();
 
   return {
@@ -75,10 +75,10 @@ export function createSimulatedApp(
     },
     getState: () => runtime.store.getState(),
     advanceTime: phone.advanceTime,
-    settle,
+    flushEvents,
     async postNotification(fields) {
       const key = phone.postNotification(fields);
-      await settle();
+      await flushEvents();
       return key;
     },
     async restartProcess() {
@@ -86,7 +86,7 @@ export function createSimulatedApp(
       phone.killProcess();
       phone.startProcess();
       if (wasForeground) phone.openApp();
-      await settle();
+      await flushEvents();
     },
     async readLog() {
       const { log } = runtime.services;
@@ -124,7 +124,7 @@ export async function startSimulatedApp(
     config: { purchaseState: isPremium ? 'owned' : 'none', ...config },
   });
   const app = createSimulatedApp(state, portOverrides);
-  await app.settle();
+  await app.flushEvents();
 
   const { dispatch } = app.runtime.store;
   appendLogEntries(app, options.logEntries ?? []);
@@ -142,7 +142,7 @@ export async function startSimulatedApp(
 
   options.actions?.forEach((action) => dispatch(action));
   if (options.isForeground) app.phone.openApp();
-  await app.settle();
-  app.phone.configure({ failingCalls, callDelaysMs });
+  await app.flushEvents();
+  app.phone.updateConfig({ failingCalls, callDelaysMs });
   return app;
 }

@@ -107,13 +107,13 @@ export function createRuntime(ports: Ports): Runtime {
     events.startDispatching();
   }
 
-  function start(): Promise<void> {
+  function startOnce(): Promise<void> {
     startup ??= loadAndStartServices();
     return startup;
   }
 
   async function runHeadlessTask(): Promise<void> {
-    await start();
+    await startOnce();
     if (store.getState().startup !== 'ready') return;
     events.dispatchPendingEvents();
     await tasks.waitUntilIdle();
@@ -145,5 +145,5 @@ export function createRuntime(ports: Ports): Runtime {
     backup: createBackup(dependencies),
     deleteAllData,
   };
-  return { store, i18n, ports, services, start, runHeadlessTask };
+  return { store, i18n, ports, services, start: startOnce, runHeadlessTask };
 }

@@ -91,7 +91,7 @@ export async function openPreview(
   ): Promise<Awaited<Result>> {
     return getScreen().evaluate<Awaited<Result>>(`(async () => {
       const result = await (${callback})(window.previewApp, ${JSON.stringify(argument)});
-      await window.previewApp.settle();
+      await window.previewApp.flushEvents();
       return result;
     })()`);
   }

@@ -24,7 +24,7 @@ export function ConfigToggle({ phone, setting, label }: ConfigToggleProps): Reac
     <Toggle
       label={label}
       isOn={phone.state.config[setting]}
-      onChange={(isOn) => changeSystemSetting(phone, () => phone.configure({ [setting]: isOn }))}
+      onChange={(isOn) => changeSystemSetting(phone, () => phone.updateConfig({ [setting]: isOn }))}
     />
   );
 }

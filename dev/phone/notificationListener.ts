@@ -16,7 +16,7 @@ export interface NotificationControls {
 export interface NotificationListener {
   controls: NotificationControls;
   connectIfPossible(): void;
-  disconnect(): void;
+  disconnectIfConnected(): void;
   replayNotifications(): void;
 }
 
@@ -45,7 +45,7 @@ export function createNotificationListener(system: PhoneSystem): NotificationLis
     changed.emit();
   }
 
-  function disconnect(): void {
+  function disconnectIfConnected(): void {
     if (!state.isListenerConnected) return;
     state.isListenerConnected = false;
     processes.queueEvent({ type: 'listenerDisconnected' });
@@ -99,9 +99,9 @@ export function createNotificationListener(system: PhoneSystem): NotificationLis
 
     disconnectListener({ isRecoveryFailing = false } = {}) {
       state.config.canListenerConnect = !isRecoveryFailing;
-      disconnect();
+      disconnectIfConnected();
     },
   };
 
-  return { controls, connectIfPossible, disconnect, replayNotifications };
+  return { controls, connectIfPossible, disconnectIfConnected, replayNotifications };
 }

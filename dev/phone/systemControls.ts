@@ -5,7 +5,7 @@ import type { PhoneSystem } from './phoneSystem';
 
 export interface SystemControls {
   /** Changes hardware, settings and scripted outcomes. It queues no event for the change itself. */
-  configure(changes: Partial<PhoneConfig>): void;
+  updateConfig(changes: Partial<PhoneConfig>): void;
   setDnd(isOn: boolean, options?: { blocksAlarms?: boolean }): void;
   /** Sets the wall clock, as a user or the network does. The monotonic clock is unaffected. */
   setTime(time: number | string): void;
@@ -25,7 +25,7 @@ export interface SystemControls {
 export function createSystemControls(system: PhoneSystem, device: FakeDevice): SystemControls {
   const { state, processes, changed } = system;
 
-  function configure(changes: Partial<PhoneConfig>): void {
+  function updateConfig(changes: Partial<PhoneConfig>): void {
     Object.assign(state.config, changes);
     device.player.endBlockedPlayback();
     changed.emit();
@@ -43,7 +43,7 @@ export function createSystemControls(system: PhoneSystem, device: FakeDevice): S
   }
 
   return {
-    configure,
+    updateConfig,
     openApp: () => processes.setForeground(true),
     closeApp: () => processes.setForeground(false),
     pressStop: () => processes.queueEvent({ type: 'stopRequested' }),
@@ -54,7 +54,7 @@ export function createSystemControls(system: PhoneSystem, device: FakeDevice): S
     },
 
     setDnd(isOn, { blocksAlarms = false } = {}) {
-      configure({ isDndOn: isOn, isDndBlockingAlarms: isOn && blocksAlarms });
+      updateConfig({ isDndOn: isOn, isDndBlockingAlarms: isOn && blocksAlarms });
       if (processes.getProcess()) processes.queueEvent({ type: 'dndChanged' });
     },
 

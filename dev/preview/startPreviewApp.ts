@@ -77,7 +77,7 @@ export async function startPreviewApp(): Promise<PreviewApp> {
   });
   if (hasSimulatorPanel()) connectSpeaker(app.phone);
   app.phone.openApp();
-  await app.settle();
+  await app.flushEvents();
   startTicking(app, isClockRunning);
   previewWindow.previewApp = app;
   window.parent.dispatchEvent(new CustomEvent(APP_STARTED_EVENT, { detail: app }));

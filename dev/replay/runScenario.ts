@@ -73,7 +73,7 @@ async function runStep(run: ScenarioRun, step: ScenarioStep): Promise<void> {
     case 'connectListener':
       return phone.connectListener();
     case 'restartProcess':
-      if (!isBeforeConnectStep(scenario, step)) phone.configure({ canListenerConnect: true });
+      if (!isBeforeConnectStep(scenario, step)) phone.updateConfig({ canListenerConnect: true });
       return app.restartProcess();
     case 'samplePlayback':
       run.samples.push(samplePlayback(run));

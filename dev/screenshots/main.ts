@@ -80,7 +80,7 @@ async function writeContactSheets(
   }
 }
 
-async function main(): Promise<void> {
+async function captureScreenshots(): Promise<void> {
   const variantNames = parseVariantNames(flags.variant);
   const sheetSize = Number(flags['sheet-size']);
   if (!Number.isInteger(sheetSize) || sheetSize < 1) {
@@ -100,4 +100,4 @@ async function main(): Promise<void> {
   });
 }
 
-main().catch((error: unknown) => reportError('screenshots', error));
+captureScreenshots().catch((error: unknown) => reportError('screenshots', error));

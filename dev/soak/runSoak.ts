@@ -25,7 +25,7 @@ export async function runSoak(seed: number, dayCount: number): Promise<SoakRepor
     },
     setStorageFault(isFaulty) {
       isStorageFailing = isFaulty;
-      app.phone.configure({ failingCalls: isFaulty ? ['storage.multiSet'] : [] });
+      app.phone.updateConfig({ failingCalls: isFaulty ? ['storage.multiSet'] : [] });
     },
   };
 

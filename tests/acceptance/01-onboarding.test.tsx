@@ -13,7 +13,7 @@ const REQUESTED_PERMISSIONS = [
 
 async function grantPermission(app: RenderedApp, title: string) {
   fireEvent.press(await screen.findByRole('button', { name: `Grant ${title}` }));
-  await app.settle();
+  await app.flushEvents();
 }
 
 function getContinueButton() {
@@ -46,7 +46,7 @@ test('Continue leads to Home once both required permissions are granted', async 
   await grantPermission(app, 'Post notifications');
 
   fireEvent.press(getContinueButton());
-  await app.settle();
+  await app.flushEvents();
 
   expect(await screen.findByRole('button', { name: 'Health: 3 warnings' })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/');

@@ -8,7 +8,7 @@ async function rebootPhone() {
   const settings = buildSettings({ apps: [{ packageName: SAMPLE_APPS.messages.packageName }] });
   const app = await startSimulatedApp({ settings });
   app.phone.reboot({ offDurationMs: 60 * 60_000 });
-  await app.settle();
+  await app.flushEvents();
   return app;
 }
 

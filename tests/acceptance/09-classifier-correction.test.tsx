@@ -14,7 +14,7 @@ async function correctLowToCritical() {
   await screen.findByRole('heading', { name: 'Why this was ranked Low' });
   fireEvent.press(screen.getByRole('radio', { name: 'Critical' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save correction' }));
-  await app.settle();
+  await app.flushEvents();
   return app;
 }
 

@@ -56,7 +56,7 @@ test('ends a flash when the camera is opened', () => {
   const { phone, device } = startPhone();
   device.startPlayback(buildRequest('a', 'flash'));
 
-  phone.configure({ isCameraInUse: true });
+  phone.updateConfig({ isCameraInUse: true });
 
   expect(listOutcomes(device)).toEqual(['cameraInUse']);
 });

@@ -51,7 +51,7 @@ test.each([
 test('rejects a call that is listed in failingCalls', async () => {
   const { phone, storage } = startPhone();
 
-  phone.configure({ failingCalls: ['storage.multiGet'] });
+  phone.updateConfig({ failingCalls: ['storage.multiGet'] });
 
   await expect(storage.multiGet(['key'])).rejects.toThrow('storage.multiGet');
 });

@@ -19,7 +19,7 @@ testJourney(
     await page.getByRole('button', { name: 'Add an app' }).click();
     await page.getByRole('searchbox').waitFor();
 
-    await evaluate((app) => app.phone.configure({ isStoreReachable: false }));
+    await evaluate((app) => app.phone.updateConfig({ isStoreReachable: false }));
     await reload();
     assert.equal(await evaluate((app) => app.getState().entitlement.premium), true);
   },

@@ -42,10 +42,10 @@ async function runTests(files: string[], previewUrl: string) {
   return exitCode ?? 1;
 }
 
-async function main() {
+async function runBrowserTests() {
   const files = listTestFiles();
   if (files.length === 0) throw new Error(`No journey file starts with ${filters.join(' or ')}`);
   process.exitCode = await withPreviewUrl(flags.url, (previewUrl) => runTests(files, previewUrl));
 }
 
-void main();
+void runBrowserTests();

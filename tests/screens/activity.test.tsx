@@ -128,9 +128,9 @@ test('reads the log again after a failure', async () => {
   });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
 
-  await app.act(() => app.phone.configure({ failingCalls: [] }));
+  await app.act(() => app.phone.updateConfig({ failingCalls: [] }));
   fireEvent.press(retryButton);
-  await app.settle();
+  await app.flushEvents();
 
   expect(listTexts()).toHaveLength(logEntries.length);
 });

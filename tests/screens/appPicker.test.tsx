@@ -135,7 +135,7 @@ test('offers "Phone calls" while the apps load', async () => {
 
 test('Try again lists the apps after a failure', async () => {
   const app = await renderPicker({ config: { failingCalls: ['device.listInstalledApps'] } });
-  app.phone.configure({ failingCalls: [] });
+  app.phone.updateConfig({ failingCalls: [] });
 
   await pressButton(app, 'Try again');
 

@@ -24,7 +24,7 @@ test('keeps a denied permission missing', async () => {
   const app = await renderApp({ ...FRESH_INSTALL, config: { permissionAnswer: 'deny' } });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Grant Calendar' }));
-  await app.settle();
+  await app.flushEvents();
 
   expect(screen.getByLabelText(/^Calendar, Missing/)).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ test('says where to go when a settings page does not open', async () => {
   const app = await renderApp({ ...FRESH_INSTALL, config: { canOpenScreens: false } });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Grant Notification access' }));
-  await app.settle();
+  await app.flushEvents();
 
   expect(await screen.findByText(/That settings page didn’t open/)).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('the Permissions screen grants a permission after onboarding', async () => 
   const app = await renderApp({ route: '/permissions', permissions: { calendar: false } });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Grant Calendar' }));
-  await app.settle();
+  await app.flushEvents();
 
   expect(screen.getByLabelText(/^Calendar, Granted/)).toBeOnTheScreen();
 });

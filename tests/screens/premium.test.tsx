@@ -8,7 +8,7 @@ const SLOW_CALL_MS = BILLING_TIMEOUT_MS + 10_000;
 async function renderPremium(options: RenderAppOptions = {}) {
   const app = await renderApp({ route: '/premium', isPremium: false, ...options });
   await screen.findByRole('heading', { name: 'Premium' });
-  await app.settle();
+  await app.flushEvents();
   return app;
 }
 
@@ -31,7 +31,7 @@ describe('the offer', () => {
 
   test('shows the price after a retry', async () => {
     const app = await renderPremium({ config: { isStoreReachable: false, price: '£4.99' } });
-    app.phone.configure({ isStoreReachable: true });
+    app.phone.updateConfig({ isStoreReachable: true });
 
     await pressControl(app, 'Try again');
 
@@ -118,7 +118,7 @@ describe('buying', () => {
 describe('restoring', () => {
   test('confirms a purchase that it finds', async () => {
     const app = await renderPremium();
-    app.phone.configure({ purchaseState: 'owned' });
+    app.phone.updateConfig({ purchaseState: 'owned' });
 
     await pressControl(app, 'Restore');
 

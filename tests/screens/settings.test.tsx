@@ -51,7 +51,7 @@ test('the storage warning shows while writes fail, and no longer', async () => {
   await app.advanceTime(6 * MINUTE_MS);
   expect(screen.getByText('Beckon cannot save')).toBeOnTheScreen();
 
-  app.phone.configure({ failingCalls: [] });
+  app.phone.updateConfig({ failingCalls: [] });
   await app.advanceTime(6 * MINUTE_MS);
 
   expect(screen.queryByText('Beckon cannot save')).toBeNull();
@@ -61,7 +61,7 @@ test('the chosen appearance is checked and stored', async () => {
   const app = await renderSettings({ route: '/settings/appearance' });
 
   fireEvent.press(await screen.findByRole('radio', { name: /^Light/ }));
-  await app.settle();
+  await app.flushEvents();
 
   expect(screen.getByRole('radio', { name: /^Light/ })).toBeChecked();
   expect(app.phone.state.storage.get('state/settings/appearance')).toBe('"light"');

@@ -21,7 +21,7 @@ async function startApp(options: SimulatedAppOptions = {}, billing?: BillingGate
 async function buyPremium(config: SimulatedAppOptions['config'] = {}) {
   const app = await startApp({ config });
   app.billing.buyPremium();
-  await app.settle();
+  await app.flushEvents();
   return app;
 }
 
@@ -30,7 +30,7 @@ describe('the price', () => {
     const app = await startApp({ config: { price: '5,49 €' } });
 
     app.billing.loadPrice();
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.billing.getSnapshot().price).toEqual({ status: 'ready', text: '5,49 €' });
   });
@@ -88,10 +88,10 @@ describe('a purchase', () => {
 
   test('succeeds on a retry after an error', async () => {
     const app = await buyPremium({ purchaseOutcome: 'error' });
-    app.phone.configure({ purchaseOutcome: 'owned' });
+    app.phone.updateConfig({ purchaseOutcome: 'owned' });
 
     app.billing.buyPremium();
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.isPremium()).toBe(true);
   });
@@ -173,7 +173,7 @@ describe('verification', () => {
 
   test('keeps premium after a restart while the store is unreachable', async () => {
     const app = await buyPremium();
-    app.phone.configure({ isStoreReachable: false });
+    app.phone.updateConfig({ isStoreReachable: false });
 
     await app.restartProcess();
 
@@ -182,10 +182,10 @@ describe('verification', () => {
 
   test('ends premium and deletes the token on resume after a refund', async () => {
     const app = await buyPremium();
-    app.phone.configure({ purchaseState: 'none' });
+    app.phone.updateConfig({ purchaseState: 'none' });
 
     app.phone.resumeApp();
-    await app.settle();
+    await app.flushEvents();
 
     expect([app.isPremium(), app.phone.state.purchaseToken]).toEqual([false, null]);
   });
@@ -194,10 +194,10 @@ describe('verification', () => {
     const apps = ['a', 'b', 'c', 'd'].map((name) => ({ packageName: `com.example.${name}` }));
     const settings = buildSettings({ apps, contexts: [{ name: 'Work' }] });
     const app = await startApp({ settings, isPremium: true });
-    app.phone.configure({ purchaseState: 'none' });
+    app.phone.updateConfig({ purchaseState: 'none' });
 
     app.phone.resumeApp();
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.getState().settings).toEqual(settings);
   });
@@ -214,10 +214,10 @@ describe('verification', () => {
       },
     );
     app.billing.buyPremium();
-    await app.settle();
+    await app.flushEvents();
 
     resolveQuery({ status: 'not_owned', isPending: false });
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.isPremium()).toBe(true);
   });
@@ -228,7 +228,7 @@ describe('restoring', () => {
     const app = await startApp({ isPremium: true, config: { isStoreReachable: false } });
 
     app.billing.restorePurchase();
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.isPremium()).toBe(true);
   });
@@ -239,7 +239,7 @@ describe('restoring', () => {
     const wasPremium = app.isPremium();
 
     app.billing.restorePurchase();
-    await app.settle();
+    await app.flushEvents();
 
     expect([wasPremium, app.isPremium()]).toEqual([false, true]);
   });

@@ -65,7 +65,7 @@ export async function renderStartedApp(app: SimulatedApp, route = '/'): Promise<
       processCount += 1;
       appRoot = createAppRoot();
       view.rerender(createRoot());
-      await settle();
+      await flushEvents();
     }
     return result;
   }
@@ -74,11 +74,11 @@ export async function renderStartedApp(app: SimulatedApp, route = '/'): Promise<
     await runInAct(() => undefined, durationMs);
   }
 
-  async function settle() {
+  async function flushEvents() {
     await advanceTime(0);
   }
 
-  await settle();
+  await flushEvents();
   return {
     phone: app.phone,
     get runtime() {
@@ -86,7 +86,7 @@ export async function renderStartedApp(app: SimulatedApp, route = '/'): Promise<
     },
     getState: app.getState,
     advanceTime,
-    settle,
+    flushEvents,
     postNotification: (fields) => runInAct(() => app.postNotification(fields)),
     restartProcess: () => runInAct(app.restartProcess),
     readLog: () => runInAct(app.readLog),

@@ -19,6 +19,6 @@ export async function renderComponent(element: ReactElement, options: SimulatedA
       </AppProviders>
     ),
   });
-  await act(app.settle);
+  await act(app.flushEvents);
   return app;
 }

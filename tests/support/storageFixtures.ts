@@ -148,7 +148,7 @@ export async function importFile(app: SimulatedApp, text: string) {
   const { settings } = picked.backup;
   const appRuleIds = new Set(settings.appRules.map(({ id }) => id));
   void app.runtime.services.backup.importSettings(settings, appRuleIds);
-  await app.settle();
+  await app.flushEvents();
 }
 
 export async function exportFile(app: SimulatedApp) {

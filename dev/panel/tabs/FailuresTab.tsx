@@ -43,7 +43,7 @@ export function FailuresTab({ phone }: { phone: SimulatedPhone }): ReactElement 
             label={label}
             isOn={failingCalls.includes(callName)}
             onChange={(isOn) =>
-              phone.configure({ failingCalls: setIncluded(failingCalls, callName, isOn) })
+              phone.updateConfig({ failingCalls: setIncluded(failingCalls, callName, isOn) })
             }
           />
         ))}
@@ -64,7 +64,7 @@ export function FailuresTab({ phone }: { phone: SimulatedPhone }): ReactElement 
             label={label}
             isOn={failingChannels.includes(channel)}
             onChange={(isOn) =>
-              phone.configure({ failingChannels: setIncluded(failingChannels, channel, isOn) })
+              phone.updateConfig({ failingChannels: setIncluded(failingChannels, channel, isOn) })
             }
           />
         ))}

@@ -33,7 +33,7 @@ export function SettingsTab({ phone }: { phone: SimulatedPhone }): ReactElement 
             value={config.manufacturer}
             options={MANUFACTURERS.map((name) => ({ value: name, label: name }))}
             onChange={(manufacturer) =>
-              changeSystemSetting(phone, () => phone.configure({ manufacturer }))
+              changeSystemSetting(phone, () => phone.updateConfig({ manufacturer }))
             }
           />
           <Choice
@@ -41,7 +41,7 @@ export function SettingsTab({ phone }: { phone: SimulatedPhone }): ReactElement 
             value={String(config.fontScale)}
             options={FONT_SCALES.map((scale) => ({ value: `${scale}`, label: `${scale * 100}%` }))}
             onChange={(scale) =>
-              changeSystemSetting(phone, () => phone.configure({ fontScale: Number(scale) }))
+              changeSystemSetting(phone, () => phone.updateConfig({ fontScale: Number(scale) }))
             }
           />
         </Row>

@@ -24,7 +24,7 @@ export function StoreTab({ phone }: { phone: SimulatedPhone }): ReactElement {
   const { purchaseOutcome, purchaseState, callDelaysMs } = phone.state.config;
 
   function setDelay(delayMs: number): void {
-    phone.configure({
+    phone.updateConfig({
       callDelaysMs: {
         ...callDelaysMs,
         'billing.getProduct': delayMs,
@@ -41,7 +41,7 @@ export function StoreTab({ phone }: { phone: SimulatedPhone }): ReactElement {
           label="A purchase"
           value={purchaseOutcome}
           options={OUTCOME_OPTIONS}
-          onChange={(outcome) => phone.configure({ purchaseOutcome: outcome })}
+          onChange={(outcome) => phone.updateConfig({ purchaseOutcome: outcome })}
         />
         <Choice
           label="The store answers"
@@ -56,7 +56,7 @@ export function StoreTab({ phone }: { phone: SimulatedPhone }): ReactElement {
           label="Premium"
           value={purchaseState}
           options={PURCHASE_STATE_OPTIONS}
-          onChange={(state) => phone.configure({ purchaseState: state })}
+          onChange={(state) => phone.updateConfig({ purchaseState: state })}
         />
         <Row>
           <Action

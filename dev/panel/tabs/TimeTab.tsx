@@ -81,7 +81,7 @@ function CalendarControls({ phone }: { phone: SimulatedPhone }): ReactElement {
   const formatTime = (time: number): string => formatPhoneTime(state, 'ccc HH:mm', time);
 
   function setEvents(calendarEvents: CalendarEvent[]): void {
-    changeSystemSetting(phone, () => phone.configure({ calendarEvents }));
+    changeSystemSetting(phone, () => phone.updateConfig({ calendarEvents }));
   }
 
   function addEvent(delayMs: number): void {

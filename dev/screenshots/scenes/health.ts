@@ -25,7 +25,7 @@ export const scenes: Scene[] = [
     route,
     options: { config: { hasTorch: false } },
     steps: async ({ evaluate, advanceTime }) => {
-      await evaluate((app) => app.phone.configure({ isBootReceiverResponding: false }));
+      await evaluate((app) => app.phone.updateConfig({ isBootReceiverResponding: false }));
       await advanceTime(16 * MINUTE_MS);
     },
   },
@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
     route,
     steps: ({ evaluate }) =>
       evaluate((app) => {
-        app.phone.configure({ canServiceStart: false });
+        app.phone.updateConfig({ canServiceStart: false });
         app.phone.stopService();
       }),
   },

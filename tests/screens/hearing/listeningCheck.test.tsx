@@ -119,7 +119,7 @@ test('with media volume off, the check waits until it is turned up', async () =>
   const app = await beginCheck({ config: { isMediaVolumeMuted: true } });
   expect(screen.getByText('Media volume is off')).toBeOnTheScreen();
 
-  await app.act(() => app.phone.configure({ isMediaVolumeMuted: false }));
+  await app.act(() => app.phone.updateConfig({ isMediaVolumeMuted: false }));
   await pressControl(app, 'Continue');
   await app.advanceTime(LEAD_IN_MS);
 

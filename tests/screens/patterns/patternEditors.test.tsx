@@ -48,7 +48,7 @@ async function recordTaps(app: RenderedApp) {
     const pad = screen.getByRole('button', { name: 'Tap here' });
     fireEvent(pad, 'responderGrant', { nativeEvent: { timestamp: pressedAt } });
     fireEvent(pad, 'responderRelease', { nativeEvent: { timestamp: releasedAt } });
-    await app.settle();
+    await app.flushEvents();
   }
 }
 

@@ -51,7 +51,7 @@ test('opens an app', async () => {
 
 test('reports an app that cannot be opened', async () => {
   const app = await renderMissedSummary();
-  app.phone.configure({ canOpenScreens: false });
+  app.phone.updateConfig({ canOpenScreens: false });
 
   await pressControl(app, 'Open Chat');
 

@@ -40,7 +40,7 @@ describe('when storage cannot be read at start-up', () => {
 
   test('a successful retry opens Home with the stored rules', async () => {
     const app = await renderFailedApp();
-    app.phone.configure({ failingCalls: [] });
+    app.phone.updateConfig({ failingCalls: [] });
 
     await pressTryAgain(app);
 

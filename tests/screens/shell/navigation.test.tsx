@@ -131,7 +131,7 @@ test('a notice tap that starts the process opens its screen', async () => {
   startedApp.phone.tapNotice('summary');
 
   const app = await renderStartedApp(startedApp);
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.getPathname()).toBe('/missed');
 });

@@ -46,7 +46,7 @@ describe('AppIcon', () => {
     const app = await renderComponent(<AppIcon packageName={packageName} />);
 
     screen.rerender(<AppIcon key="remounted" packageName={packageName} />);
-    await act(app.settle);
+    await act(app.flushEvents);
 
     expect(app.phone.getCallCount('device.getAppIconUri')).toBe(1);
   });
@@ -96,7 +96,7 @@ describe('the current time', () => {
   test('follows a change of the clock style after a resume', async () => {
     const app = await renderComponent(<Clock />, { startsAt });
 
-    app.phone.configure({ uses24HourClock: false });
+    app.phone.updateConfig({ uses24HourClock: false });
     await act(async () => app.phone.resumeApp());
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:00 pm');

@@ -78,7 +78,7 @@ test("resetting an app's learning removes its weights and corrections", async ()
 test('a correction survives a restart', async () => {
   const { app, post, event, corrections } = await startWithEvent();
   corrections.correctUrgency(event, 'critical');
-  await app.settle();
+  await app.flushEvents();
   await app.restartProcess();
 
   await app.postNotification(post);

@@ -128,7 +128,7 @@ describe('queueing', () => {
     await postText(app, 'chat', CHAT);
 
     app.phone.removeNotification('chat', { isByUser: false });
-    await app.settle();
+    await app.flushEvents();
 
     expect(isKeyFlashing(app, 'chat')).toBe(true);
   });
@@ -249,7 +249,7 @@ describe('ringing', () => {
 
   test('drops a failed channel from later repetitions', async () => {
     const app = await startWithApps([{ packageName: VOIP, channels: ['flash', 'vibration'] }]);
-    app.phone.configure({ isCameraInUse: true });
+    app.phone.updateConfig({ isCameraInUse: true });
 
     await app.postNotification(INCOMING_CALL);
     await app.advanceTime(30000);
@@ -276,7 +276,7 @@ describe('a channel that cannot play', () => {
 
   test('is logged with its cause and its substitute', async () => {
     const app = await startWithLongFlashes();
-    app.phone.configure({ isCameraInUse: true });
+    app.phone.updateConfig({ isCameraInUse: true });
 
     await postText(app, 'chat', CHAT);
 
@@ -288,7 +288,7 @@ describe('a channel that cannot play', () => {
 
   test('has a substitute that keeps ringing', async () => {
     const app = await startWithLongFlashes();
-    app.phone.configure({ isCameraInUse: true });
+    app.phone.updateConfig({ isCameraInUse: true });
 
     await app.postNotification(INCOMING_CALL);
     await app.advanceTime(60000);

@@ -68,7 +68,7 @@ async function runStep(app, step) {
   const { phone } = app;
   if (step.type === 'post') phone.postNotification(step.post);
   if (step.type === 'remove') phone.removeNotification(step.address.key, step);
-  if (step.type === 'camera') phone.configure({ isCameraInUse: step.isOn });
+  if (step.type === 'camera') phone.updateConfig({ isCameraInUse: step.isOn });
   if (step.type === 'dnd') phone.setDnd(step.isOn);
   if (step.type === 'stop') phone.pressStop();
   if (step.type === 'reconnect') phone.disconnectListener();
@@ -108,7 +108,7 @@ test('no channel is asked to play two patterns at once', () => {
 
 test('a burst after any sequence leaves an app one playing and one waiting alert per channel', () =>
   assertOverSequences(async (app) => {
-    app.phone.configure({ isCameraInUse: false });
+    app.phone.updateConfig({ isCameraInUse: false });
     await app.advanceTime(30000);
 
     for (let index = 0; index < 20; index++)

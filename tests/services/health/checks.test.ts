@@ -32,7 +32,7 @@ test('a day with a service that cannot start adds only the wake-ups of its warni
   const app = await startWithRule({ isCritical: true });
   const initialCount = app.phone.getWakeupCount();
 
-  app.phone.configure({ canServiceStart: false });
+  app.phone.updateConfig({ canServiceStart: false });
   app.phone.stopService();
   await app.advanceTime(24 * 60 * MINUTE_MS);
 
@@ -44,7 +44,7 @@ test('a day with a service that cannot start adds only the wake-ups of its warni
 test('turns amber when the boot receiver has not answered for 15 minutes', async () => {
   const app = await startWithRule();
 
-  app.phone.configure({ isBootReceiverResponding: false });
+  app.phone.updateConfig({ isBootReceiverResponding: false });
   await app.advanceTime(16 * MINUTE_MS);
 
   expect(getStatus(app)).toBe('amber');
@@ -55,7 +55,7 @@ test('checks again when the app is opened', async () => {
   await app.advanceTime(MINUTE_MS);
 
   app.phone.openApp();
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.getState().health.bootConfirmedAt).toBe(app.phone.state.time);
 });
@@ -64,7 +64,7 @@ test('reconnects a listener that is granted but disconnected', async () => {
   const app = await startWithRule();
 
   app.phone.disconnectListener();
-  await app.settle();
+  await app.flushEvents();
 
   expect(getStatus(app)).toBe('green');
 });
@@ -73,7 +73,7 @@ test('restarts a stopped service at once', async () => {
   const app = await startWithRule();
 
   app.phone.stopService();
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.phone.state.isServiceRunning).toBe(true);
 });
@@ -81,10 +81,10 @@ test('restarts a stopped service at once', async () => {
 test('leaves a service that stops again within a minute to the next alarm', async () => {
   const app = await startWithRule();
   app.phone.stopService();
-  await app.settle();
+  await app.flushEvents();
 
   app.phone.stopService();
-  await app.settle();
+  await app.flushEvents();
 
   expect(getStatus(app)).toBe('red');
 });
@@ -101,7 +101,7 @@ test('arms the next check from the new time when the clock is set back', async (
   const app = await startWithRule();
 
   app.phone.setTime(app.phone.state.time - 120 * MINUTE_MS);
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.phone.state.alarmAt).toBe(app.phone.state.time + 5 * MINUTE_MS);
 });
@@ -112,7 +112,7 @@ test('creates the channels again when Do Not Disturb access is granted', async (
 
   app.phone.grantPermission('dndAccess');
   app.phone.openApp();
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.phone.getCallCount('notifier.createChannels')).toBe(initialCount + 1);
 });

@@ -48,7 +48,7 @@ test('clears the failure and its notice after a good flash', async () => {
   const app = await startWithFailingTorch();
   await playAlert(app);
 
-  app.phone.configure({ failingChannels: [] });
+  app.phone.updateConfig({ failingChannels: [] });
   await playAlert(app);
 
   expect([app.getState().health.torchOk, app.phone.state.notices.size]).toEqual([true, 0]);
@@ -66,7 +66,7 @@ test('logs and notifies a torch error', async () => {
   const app = await startWithRule();
 
   app.phone.queueEvent({ type: 'torchError' });
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.phone.state.notices.has('hardwareFailure')).toBe(true);
   expect(await readMessages(app, 'error')).toEqual([expect.stringContaining('didn’t switch off')]);
@@ -82,7 +82,7 @@ test('keeps a torch error when the flash that caused it ends as completed', asyn
     channel: 'flash',
     outcome: 'completed',
   });
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.getState().health.torchOk).toBe(false);
 });

@@ -4,7 +4,7 @@ import { MINUTE_MS, readMessages, startWithRule } from './helpers';
 
 async function revokeAccess(app: SimulatedApp) {
   app.phone.revokePermission('notificationAccess');
-  await app.settle();
+  await app.flushEvents();
 }
 
 function countWarnings({ phone }: SimulatedApp) {
@@ -103,7 +103,7 @@ describe('the notice', () => {
     await revokeAccess(app);
 
     app.phone.reboot();
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.phone.state.notices.has('outage')).toBe(true);
   });
@@ -113,7 +113,7 @@ describe('the notice', () => {
     await revokeAccess(app);
 
     app.phone.grantPermission('notificationAccess');
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.phone.state.notices.has('outage')).toBe(false);
   });
@@ -126,7 +126,7 @@ describe('the log', () => {
     await app.advanceTime(28 * MINUTE_MS);
 
     app.phone.grantPermission('notificationAccess');
-    await app.settle();
+    await app.flushEvents();
 
     expect(await readMessages(app, 'error')).toEqual([
       'Alerts were off from 12:00 to 12:28 (28 min): notification access was turned off',
@@ -141,7 +141,7 @@ describe('the log', () => {
     await app.advanceTime(90 * MINUTE_MS);
 
     app.phone.openApp();
-    await app.settle();
+    await app.flushEvents();
 
     expect(await readMessages(app, 'error')).toEqual([
       expect.stringMatching(/^Alerts were off from 12:02 to 13:32 \(1 h 30 min\)/),
@@ -152,7 +152,7 @@ describe('the log', () => {
     const app = await startWithRule();
 
     app.phone.reboot({ offDurationMs: 20 * 60 * MINUTE_MS });
-    await app.settle();
+    await app.flushEvents();
 
     expect(await readMessages(app, 'error')).toEqual([
       expect.stringMatching(/from 1 Mar.* 12:00 to 2 Mar.* 08:00 \(20 h\)/),
@@ -180,7 +180,7 @@ describe('the log', () => {
     const app = await startWithRule();
 
     app.phone.stopService();
-    await app.settle();
+    await app.flushEvents();
 
     expect(await readMessages(app, 'error')).toEqual(['The background service was stopped']);
   });

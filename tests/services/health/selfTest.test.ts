@@ -33,7 +33,7 @@ test('plays nothing for a probe that no test is waiting for', async () => {
   const app = await startWithRule();
 
   app.phone.queueEvent({ type: 'probeReceived' });
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.phone.playbackHistory).toEqual([]);
 });

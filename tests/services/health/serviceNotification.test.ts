@@ -37,7 +37,7 @@ test('says that alerts have stopped when access is revoked', async () => {
   const app = await startWithRule();
 
   app.phone.revokePermission('notificationAccess');
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.phone.state.serviceStatus?.title).toBe('Alerts have stopped');
 });

@@ -51,7 +51,7 @@ test('a read that finds the same events writes nothing', async () => {
 
 test('a cold start routes by the stored intervals while the read is slow', async () => {
   const app = await startWithStandup('Mon 10:30');
-  app.phone.configure({ callDelaysMs: { 'calendar.listEvents': 10_000 } });
+  app.phone.updateConfig({ callDelaysMs: { 'calendar.listEvents': 10_000 } });
 
   await app.restartProcess();
 
@@ -61,14 +61,14 @@ test('a cold start routes by the stored intervals while the read is slow', async
 test('a cold start uses a read that finishes before storage has loaded', async () => {
   const app = await startWithStandup('Mon 10:30', []);
   app.phone.killProcess();
-  app.phone.configure({ calendarEvents: [STANDUP] });
+  app.phone.updateConfig({ calendarEvents: [STANDUP] });
 
   expect(await routeMessage(app)).toMatchObject({ contextId: 'work' });
 });
 
 test('failed reads keep the last intervals and are logged once', async () => {
   const app = await startWithStandup('Mon 09:00');
-  app.phone.configure({ failingCalls: ['calendar.listEvents'] });
+  app.phone.updateConfig({ failingCalls: ['calendar.listEvents'] });
 
   await advanceTo(app, 'Mon 10:30');
 
@@ -89,7 +89,7 @@ test('a new keyword applies to a running event at once', async () => {
   const app = await startScheduledApp('Mon 10:30', {}, { config: { calendarEvents: [STANDUP] } });
 
   app.runtime.store.dispatch(settingsActions.contextSaved(WORK));
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.getState().currentSchedule.contextId).toBe('work');
 });

@@ -32,7 +32,7 @@ describe('alarm', () => {
     const app = await startScheduledApp('Mon 09:00', CONTEXTS);
 
     app.phone.reboot();
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.phone.state.alarmAt).toBe(parseWeekTime('Mon 09:02'));
   });
@@ -41,7 +41,7 @@ describe('alarm', () => {
     const app = await startScheduledApp('Mon 10:00', CONTEXTS);
 
     app.phone.setTimeZone('Europe/London');
-    await app.settle();
+    await app.flushEvents();
 
     expect(app.phone.state.alarmAt).toBe(parseWeekTime('Mon 10:02'));
   });
@@ -91,7 +91,7 @@ describe('context switches', () => {
   test('a manual override survives a restart', async () => {
     const app = await startScheduledApp('Mon 10:00', CONTEXTS);
     app.runtime.services.scheduler.selectContext('gym');
-    await app.settle();
+    await app.flushEvents();
 
     await app.restartProcess();
 
@@ -101,10 +101,10 @@ describe('context switches', () => {
   test('a manual override ends at a boundary that passes with the phone off', async () => {
     const app = await startScheduledApp('Mon 10:00', CONTEXTS);
     app.runtime.services.scheduler.selectContext('gym');
-    await app.settle();
+    await app.flushEvents();
 
     app.phone.reboot({ offDurationMs: 24 * HOUR_MS });
-    await app.settle();
+    await app.flushEvents();
 
     expect(await routeMessage(app)).toMatchObject({ contextId: 'default' });
   });

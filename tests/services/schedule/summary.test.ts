@@ -74,7 +74,7 @@ describe('timing', () => {
 
   test('is not posted for an alert that overtakes the Do Not Disturb event', async () => {
     const app = await startScheduledApp('Mon 12:00');
-    app.phone.configure({ isDndOn: true });
+    app.phone.updateConfig({ isDndOn: true });
 
     await routeMessage(app);
 
@@ -96,7 +96,7 @@ describe('timing', () => {
     const app = await startWithHeldAlert();
 
     app.phone.reboot({ offDurationMs: 24 * HOUR_MS - MINUTE_MS });
-    await app.settle();
+    await app.flushEvents();
 
     expect(listSummaries(app)).toMatchObject([createSummary('Tue 22:59', 1)]);
   });
@@ -105,7 +105,7 @@ describe('timing', () => {
     const app = await startWithHeldAlert();
 
     app.phone.setTimeZone('America/New_York');
-    await app.settle();
+    await app.flushEvents();
 
     expect(listSummaries(app)).toMatchObject([createSummary('Mon 23:00', 1)]);
   });
@@ -153,10 +153,10 @@ describe('vibration', () => {
 describe('failures', () => {
   test('a failed post is retried until it succeeds, and logged once', async () => {
     const app = await startWithHeldAlert();
-    app.phone.configure({ failingCalls: ['notifier.postNotice'] });
+    app.phone.updateConfig({ failingCalls: ['notifier.postNotice'] });
     await advanceTo(app, 'Tue 07:21');
 
-    app.phone.configure({ failingCalls: [] });
+    app.phone.updateConfig({ failingCalls: [] });
     await advanceTo(app, 'Tue 07:26');
 
     expect(listSummaries(app)).toMatchObject([{ heldCount: 1 }]);
@@ -166,7 +166,7 @@ describe('failures', () => {
   test('an alert that is held during a slow post goes into the next summary', async () => {
     const app = await startWithHeldAlert();
     app.phone.setDnd(true);
-    app.phone.configure({ callDelaysMs: { 'notifier.postNotice': 2000 } });
+    app.phone.updateConfig({ callDelaysMs: { 'notifier.postNotice': 2000 } });
     await advanceTo(app, 'Tue 07:00');
     await routeMessage(app);
     await advanceTo(app, 'Tue 08:00');
@@ -216,7 +216,7 @@ describe('held alerts', () => {
     const app = await startWithHeldAlert();
 
     app.runtime.services.scheduler.markReviewed();
-    await app.settle();
+    await app.flushEvents();
     await app.restartProcess();
     await advanceTo(app, 'Tue 08:00');
 

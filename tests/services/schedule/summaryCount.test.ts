@@ -29,7 +29,7 @@ const STEPS = {
   reboot: ({ phone }) => phone.reboot({ offDurationMs: 9 * HOUR_MS }),
   changeZone: ({ phone }) => phone.setTimeZone('Asia/Kathmandu'),
   setClockBack: ({ phone }) => phone.setTime(phone.state.time - 3 * HOUR_MS),
-  delayAlarms: ({ phone }) => phone.configure({ alarmDelayMs: 20 * MINUTE_MS }),
+  delayAlarms: ({ phone }) => phone.updateConfig({ alarmDelayMs: 20 * MINUTE_MS }),
   selectSleep: ({ runtime }) => runtime.services.scheduler.selectContext('sleep'),
   setQuietUntil: ({ runtime }) => runtime.services.scheduler.setQuietUntil('15:00'),
   skipQuietHours: ({ runtime }) => runtime.services.scheduler.skipQuietHours(),
@@ -44,7 +44,7 @@ test('after any sequence, each held alert is in exactly one summary within 25 ho
       const app = await startScheduledApp('Mon 22:30', SETTINGS_FIELDS);
       for (const name of names) {
         await STEPS[name](app);
-        await app.settle();
+        await app.flushEvents();
       }
       await app.advanceTime(25 * HOUR_MS);
 

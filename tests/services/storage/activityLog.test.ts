@@ -12,7 +12,7 @@ async function openLog(existingPhone?: SimulatedPhone) {
     log,
     async appendMessages(...messages: string[]) {
       for (const message of messages) log.append({ type: 'alert', message });
-      await store.settle();
+      await store.flushEvents();
     },
     async readMessages() {
       await log.loadEntries();
@@ -20,7 +20,7 @@ async function openLog(existingPhone?: SimulatedPhone) {
     },
     async fireAlarm() {
       log.handleEvent?.({ type: 'alarmFired', id: 1 });
-      await store.settle();
+      await store.flushEvents();
     },
     listLogKeys: () => [...store.rows.keys()].filter((key) => key.includes('log/')),
   };
@@ -65,7 +65,7 @@ test('one entry per restart is still merged into chunks', async () => {
 test('an entry appended while the log loads appears once', async () => {
   const { phone, log, appendMessages, readMessages } = await openLog();
   await appendMessages(...createMessages(49));
-  phone.configure({ callDelaysMs: { 'storage.multiGet': 10 } });
+  phone.updateConfig({ callDelaysMs: { 'storage.multiGet': 10 } });
 
   void log.loadEntries();
   await appendMessages('49', '50');
@@ -89,11 +89,11 @@ test('a subscriber of the loaded log is told of a new entry', async () => {
 test('a failed load has the status failed and can be repeated', async () => {
   const { phone, log, appendMessages, readMessages } = await openLog();
   await appendMessages('first');
-  phone.configure({ failingCalls: ['storage.multiGet'] });
+  phone.updateConfig({ failingCalls: ['storage.multiGet'] });
   await log.loadEntries();
   expect(log.getSnapshot().status).toBe('failed');
 
-  phone.configure({ failingCalls: [] });
+  phone.updateConfig({ failingCalls: [] });
 
   expect(await readMessages()).toEqual(['first']);
 });

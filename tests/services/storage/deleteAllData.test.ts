@@ -14,7 +14,7 @@ async function startUsedApp() {
     isForeground: true,
   });
   await app.postNotification({ packageName: CHAT_PACKAGE, text: 'Held' });
-  app.phone.configure({ failingChannels: ['flash'] });
+  app.phone.updateConfig({ failingChannels: ['flash'] });
   await app.postNotification({ packageName: CHAT_PACKAGE, text: 'An emergency' });
   await app.postNotification({ packageName: 'com.example.glucose', text: 'Low' });
   await exportFile(app);
@@ -81,15 +81,15 @@ test('the log is empty, on screen and after a restart', async () => {
 
 test('changes that were waiting for a failed write are not written afterwards', async () => {
   const app = await startUsedApp();
-  app.phone.configure({ failingCalls: ['storage.multiSet'] });
+  app.phone.updateConfig({ failingCalls: ['storage.multiSet'] });
   app.runtime.store.dispatch(
     settingsActions.appRuleChanged({ id: 'mail', changes: { cooldownMs: 0 } }),
   );
   await deleteAllData(app);
 
-  app.phone.configure({ failingCalls: [] });
+  app.phone.updateConfig({ failingCalls: [] });
   app.runtime.store.dispatch(onboardingCompleted());
-  await app.settle();
+  await app.flushEvents();
   await app.restartProcess();
 
   expect(app.getState().settings).toEqual(DEFAULT_SETTINGS);
@@ -97,10 +97,10 @@ test('changes that were waiting for a failed write are not written afterwards', 
 
 test('an alert that arrives during the deletion leaves no row', async () => {
   const app = await startUsedApp();
-  app.phone.configure({ callDelaysMs: { 'storage.clear': 10 } });
+  app.phone.updateConfig({ callDelaysMs: { 'storage.clear': 10 } });
 
   void app.runtime.services.deleteAllData();
-  await app.settle();
+  await app.flushEvents();
   await app.postNotification({ packageName: 'com.example.glucose', text: 'Lower' });
   await app.advanceTime(HOUR_MS);
 
@@ -112,8 +112,8 @@ test('a log compaction that outlasts the deletion leaves no entry', async () => 
   for (let index = 0; index < 50; index++) {
     app.runtime.services.log.append({ type: 'alert', message: 'Old entry' });
   }
-  app.phone.configure({ callDelaysMs: { 'storage.multiGet': 50 } });
-  await app.settle();
+  app.phone.updateConfig({ callDelaysMs: { 'storage.multiGet': 50 } });
+  await app.flushEvents();
 
   await deleteAllData(app);
 
@@ -122,7 +122,7 @@ test('a log compaction that outlasts the deletion leaves no entry', async () => 
 
 test('a deletion that fails keeps the settings and the alerts', async () => {
   const app = await startUsedApp();
-  app.phone.configure({ failingCalls: ['storage.clear'] });
+  app.phone.updateConfig({ failingCalls: ['storage.clear'] });
 
   await expect(app.runtime.services.deleteAllData()).rejects.toThrow();
   await app.restartProcess();
@@ -158,7 +158,7 @@ test('the purchase can be restored', async () => {
   expect(app.getState().entitlement.premium).toBe(false);
 
   app.runtime.services.billing.restorePurchase();
-  await app.settle();
+  await app.flushEvents();
 
   expect(app.getState().entitlement.premium).toBe(true);
   expect(app.phone.state.purchaseToken).toBe(FAKE_PURCHASE_TOKEN);

@@ -25,7 +25,7 @@ async function openStoredFixture() {
   state.allowedPackages.add(GLUCOSE_NOTIFICATION.packageName);
   state.showingNotifications.set(GLUCOSE_NOTIFICATION.key, GLUCOSE_NOTIFICATION);
   const app = createSimulatedApp(state);
-  await app.settle();
+  await app.flushEvents();
   return app;
 }
 
@@ -33,7 +33,7 @@ describe('stored format version 1', () => {
   test('opens with no record set aside', async () => {
     const app = await openStoredFixture();
     await app.readLog();
-    await app.settle();
+    await app.flushEvents();
 
     const invalidKeys = [...app.phone.state.storage.keys()].filter((key) => /^invalid/.test(key));
     expect(app.getState().startup).toBe('ready');

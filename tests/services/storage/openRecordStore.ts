@@ -11,6 +11,6 @@ export function openRecordStore(phone: SimulatedPhone = createSimulatedPhone()) 
     throw error;
   });
   const records = createRecordStore(storage, tasks, (problem) => problems.push(problem));
-  const settle = () => phone.advanceTime(0);
-  return { phone, rows: phone.state.storage, clock, tasks, records, problems, settle };
+  const flushEvents = () => phone.advanceTime(0);
+  return { phone, rows: phone.state.storage, clock, tasks, records, problems, flushEvents };
 }

@@ -9,7 +9,7 @@ async function openWithCounts() {
   const store = openRecordStore();
   store.records.writeRecord('count/a', 1);
   store.records.writeRecord('count/b', 2);
-  await store.settle();
+  await store.flushEvents();
   store.phone.storage.resetCounters();
   return store;
 }
@@ -27,20 +27,20 @@ test('the first write stores the format version', async () => {
 });
 
 test('the writes of one tick are one transaction', async () => {
-  const { phone, records, settle } = await openWithCounts();
+  const { phone, records, flushEvents } = await openWithCounts();
 
   records.writeRecord('count/a', 3);
   records.writeRecord('count/c', 4);
-  await settle();
+  await flushEvents();
 
   expect(phone.storage.getWriteCount()).toBe(1);
 });
 
 test('a removed record leaves no row', async () => {
-  const { rows, records, settle } = await openWithCounts();
+  const { rows, records, flushEvents } = await openWithCounts();
 
   records.removeRecord('count/a');
-  await settle();
+  await flushEvents();
 
   expect(rows.has('count/a')).toBe(false);
 });
@@ -49,12 +49,12 @@ test.each([
   ['killBefore', { a: 1, b: 2 }],
   ['killAfter', { b: 3 }],
 ] as const)('%s applies a removal and its accompanying write together', async (fault, expected) => {
-  const { phone, records, settle } = await openWithCounts();
+  const { phone, records, flushEvents } = await openWithCounts();
 
   phone.storage.injectWriteFault(1, fault);
   records.removeRecord('count/a');
   records.writeRecord('count/b', 3);
-  await settle();
+  await flushEvents();
 
   expect(await readCounts(openRecordStore(phone))).toEqual(expected);
 });
@@ -65,7 +65,7 @@ test('a tombstone left by a kill is removed without a report when it is read', a
   const store = openRecordStore(phone);
 
   await readCounts(store);
-  await store.settle();
+  await store.flushEvents();
 
   expect(rows.has('count/a')).toBe(false);
   expect(store.problems).toEqual([]);
@@ -79,7 +79,7 @@ test.each(['{"cut', '"text"'])(
     const store = openRecordStore(phone);
 
     expect(await readCounts(store)).toEqual({ b: 2 });
-    await store.settle();
+    await store.flushEvents();
 
     expect(rows.has('count/a')).toBe(false);
     expect(rows.get('invalid/count/a')).toBe(JSON.stringify(text));
@@ -89,57 +89,57 @@ test.each(['{"cut', '"text"'])(
 
 test('a read sees the writes and removals that have failed', async () => {
   const store = await openWithCounts();
-  store.phone.configure({ failingCalls: ['storage.multiSet'] });
+  store.phone.updateConfig({ failingCalls: ['storage.multiSet'] });
 
   store.records.removeRecord('count/a');
   store.records.writeRecord('count/c', 3);
-  await store.settle();
+  await store.flushEvents();
 
   expect(await readCounts(store)).toEqual({ b: 2, c: 3 });
 });
 
 test('the next write also stores the rows of a failed one', async () => {
-  const { phone, records, settle } = await openWithCounts();
+  const { phone, records, flushEvents } = await openWithCounts();
   phone.storage.injectWriteFault(1, 'fail');
   records.writeRecord('count/a', 3);
-  await settle();
+  await flushEvents();
 
   records.writeRecord('count/b', 4);
-  await settle();
+  await flushEvents();
 
   expect(await readCounts(openRecordStore(phone))).toEqual({ a: 3, b: 4 });
 });
 
 test('a record that was removed before it could be stored is not written', async () => {
-  const { phone, records, settle } = await openWithCounts();
-  phone.configure({ failingCalls: ['storage.multiSet'] });
+  const { phone, records, flushEvents } = await openWithCounts();
+  phone.updateConfig({ failingCalls: ['storage.multiSet'] });
   records.writeRecord('count/c', 3);
-  await settle();
+  await flushEvents();
 
-  phone.configure({ failingCalls: [] });
+  phone.updateConfig({ failingCalls: [] });
   records.removeRecord('count/c');
-  await settle();
+  await flushEvents();
 
   expect(phone.storage.getWriteCount()).toBe(0);
 });
 
 test('full storage takes a queued record once another record is removed', async () => {
-  const { phone, rows, records, settle } = await openWithCounts();
+  const { phone, rows, records, flushEvents } = await openWithCounts();
   phone.storage.setCapacity([...rows.values()].join('').length);
   records.writeRecord('count/c', 3);
-  await settle();
+  await flushEvents();
   expect(rows.has('count/c')).toBe(false);
 
   records.removeRecord('count/a');
-  await settle();
+  await flushEvents();
 
   expect(await readCounts(openRecordStore(phone))).toEqual({ b: 2, c: 3 });
 });
 
 test('1,200 records are read in three batches', async () => {
-  const { phone, records, settle } = openRecordStore();
+  const { phone, records, flushEvents } = openRecordStore();
   for (let index = 0; index < 1200; index++) records.writeRecord(`count/${index}`, index);
-  await settle();
+  await flushEvents();
   const initialCallCount = phone.getCallCount('storage.multiGet');
 
   const counts = await records.readRecords('count/', z.int());
@@ -150,22 +150,22 @@ test('1,200 records are read in three batches', async () => {
 
 test('consecutive failures are reported once, and so is the recovery', async () => {
   const { phone, records, problems } = await openWithCounts();
-  phone.configure({ failingCalls: ['storage.multiSet'] });
+  phone.updateConfig({ failingCalls: ['storage.multiSet'] });
   records.writeRecord('count/a', 3);
   await records.flush();
   await records.flush();
 
-  phone.configure({ failingCalls: [] });
+  phone.updateConfig({ failingCalls: [] });
   await records.flush();
 
   expect(problems).toEqual([{ type: 'writeFailed' }, { type: 'writeRecovered' }]);
 });
 
 test('a value written during a slow write of the same key is stored last', async () => {
-  const { phone, rows, records, settle } = await openWithCounts();
-  phone.configure({ callDelaysMs: { 'storage.multiSet': 10 } });
+  const { phone, rows, records, flushEvents } = await openWithCounts();
+  phone.updateConfig({ callDelaysMs: { 'storage.multiSet': 10 } });
   records.removeRecord('count/a');
-  await settle();
+  await flushEvents();
 
   records.writeRecord('count/a', 5);
   await phone.advanceTime(100);
@@ -181,16 +181,16 @@ test('storage of a newer format is neither read nor written', async () => {
 
   await expect(readCounts(store)).rejects.toThrow('Stored format 2 is newer than 1');
   store.records.writeRecord('count/a', 3);
-  await store.settle();
+  await store.flushEvents();
 
   expect(rows).toEqual(expected);
 });
 
 test('clear drops the rows that failed to be written', async () => {
-  const { phone, rows, records, settle } = await openWithCounts();
+  const { phone, rows, records, flushEvents } = await openWithCounts();
   phone.storage.injectWriteFault(1, 'fail');
   records.writeRecord('count/c', 3);
-  await settle();
+  await flushEvents();
 
   await records.clear();
   await records.flush();

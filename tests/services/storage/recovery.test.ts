@@ -104,7 +104,7 @@ describe('when storage cannot be read', () => {
   async function restartUnreadable() {
     const app = await startApp();
     const rowsBefore = new Map(app.phone.state.storage);
-    app.phone.configure({ failingCalls: ['storage.multiGet'] });
+    app.phone.updateConfig({ failingCalls: ['storage.multiGet'] });
     await app.restartProcess();
     return { app, rowsBefore };
   }
@@ -119,7 +119,7 @@ describe('when storage cannot be read', () => {
   test('a later start restores the settings', async () => {
     const { app } = await restartUnreadable();
 
-    app.phone.configure({ failingCalls: [] });
+    app.phone.updateConfig({ failingCalls: [] });
     await app.runtime.start();
 
     expect(app.getState()).toMatchObject({ startup: 'ready', settings: FULL_SETTINGS });
@@ -140,9 +140,9 @@ test('data of a newer version is left untouched, and the user is told to update'
 describe('when storage cannot be written', () => {
   async function startUnwritable() {
     const app = await startApp();
-    app.phone.configure({ failingCalls: ['storage.multiSet'] });
+    app.phone.updateConfig({ failingCalls: ['storage.multiSet'] });
     app.runtime.store.dispatch(settingsActions.appearanceChosen('light'));
-    await app.settle();
+    await app.flushEvents();
     return app;
   }
 
@@ -173,7 +173,7 @@ describe('when storage cannot be written', () => {
   test('the next alarm stores the change and dismisses the notification', async () => {
     const app = await startUnwritable();
 
-    app.phone.configure({ failingCalls: [] });
+    app.phone.updateConfig({ failingCalls: [] });
     await app.advanceTime(6 * MINUTE_MS);
     await app.restartProcess();
 
@@ -215,7 +215,7 @@ describe('a fault at each storage write in turn', () => {
   async function runEdits(writeNumber: number, fault: WriteFault) {
     const app = await startApp();
     OLD_MESSAGES.forEach((message) => app.runtime.services.log.append({ type: 'alert', message }));
-    await app.settle();
+    await app.flushEvents();
     app.phone.storage.resetCounters();
     app.phone.storage.injectWriteFault(writeNumber, fault);
 
@@ -225,7 +225,7 @@ describe('a fault at each storage write in turn', () => {
       const previousSettings = runtime.store.getState().settings;
       runtime.store.dispatch(edit);
       const { settings } = runtime.store.getState();
-      await app.settle();
+      await app.flushEvents();
       if (isKilled()) return { app, allowedSettings: [previousSettings, settings] };
       await postChatMessage(app);
       await app.advanceTime(20000);

@@ -10,7 +10,7 @@ async function saveItems() {
   const store = openRecordStore();
   const binding = bindList(store.records, 'items', itemSchema);
   binding.save(ITEMS);
-  await store.settle();
+  await store.flushEvents();
   store.phone.storage.resetCounters();
   return { ...store, binding };
 }
@@ -21,10 +21,10 @@ test('a list is restored as last saved after any sequence of edits', async () =>
   });
   await fc.assert(
     fc.asyncProperty(editsArbitrary, async (lists) => {
-      const { phone, binding, settle } = await saveItems();
+      const { phone, binding, flushEvents } = await saveItems();
       for (const list of lists) {
         binding.save(list);
-        await settle();
+        await flushEvents();
       }
 
       const restored = bindList(openRecordStore(phone).records, 'items', itemSchema).restore([]);
@@ -36,32 +36,32 @@ test('a list is restored as last saved after any sequence of edits', async () =>
 });
 
 test('removing a list element rewrites no other', async () => {
-  const { phone, binding, settle } = await saveItems();
+  const { phone, binding, flushEvents } = await saveItems();
 
   binding.save(ITEMS.slice(1));
-  await settle();
+  await flushEvents();
 
   expect(phone.storage.getBytesWritten()).toBe(0);
 });
 
 test('replacing a list element writes only that element', async () => {
-  const { phone, binding, settle } = await saveItems();
+  const { phone, binding, flushEvents } = await saveItems();
 
   binding.save(ITEMS.with(2, { name: 'x' }));
-  await settle();
+  await flushEvents();
 
   expect(phone.storage.getBytesWritten()).toBe('{"name":"x"}'.length);
 });
 
 test('a map writes the changed entry and removes the deleted one', async () => {
-  const { phone, rows, records, settle } = openRecordStore();
+  const { phone, rows, records, flushEvents } = openRecordStore();
   const binding = bindMap(records, 'counts', z.int());
   binding.save({ a: 1, b: 2, c: 3 });
-  await settle();
+  await flushEvents();
   phone.storage.resetCounters();
 
   binding.save({ a: 1, b: 4 });
-  await settle();
+  await flushEvents();
 
   expect(Object.fromEntries(rows)).toEqual({
     formatVersion: '1',
