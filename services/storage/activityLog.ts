@@ -99,7 +99,8 @@ export function createActivityLog(
     for (let index = 0; index < rows.length; index += LOAD_BATCH_ROW_COUNT) {
       const batch = await readLogRows(records, rows.slice(index, index + LOAD_BATCH_ROW_COUNT));
       loadedEntries = filterRetained([...batch.values()].reverse().flat()).concat(loadedEntries);
-      if (loadedEntries.length >= CHUNK_ENTRY_COUNT) setStatus('ready');
+      // Each snapshot makes the screen filter and group every entry, so later batches publish none.
+      if (status !== 'ready' && loadedEntries.length >= CHUNK_ENTRY_COUNT) setStatus('ready');
     }
   }
 
