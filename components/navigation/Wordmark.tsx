@@ -6,17 +6,18 @@ import { Text } from '@/components/ui';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
+/** The shapes of assets/logo.svg, on the launcher icon's background. */
 function Logo({ size }: { size: number }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="-30 -30 160 160" aria-hidden>
-      <Rect x={-30} y={-30} width={160} height={160} rx={46} fill={colors.hero} />
-      <Circle cx={15} cy={85} r={15} fill={colors.accent} />
+    <Svg width={size} height={size} viewBox="0.4 -0.4 30 30" aria-hidden>
+      <Rect x={0.4} y={-0.4} width={30} height={30} rx={8.6} fill={colors.hero} />
+      <Circle cx={10} cy={20} r={3.4} fill={colors.accent} />
       <Path
-        d="M15 53.5A31.5 31.5 0 0 1 46.5 85M15 29.5A55.5 55.5 0 0 1 70.5 85M15 5.5A79.5 79.5 0 0 1 94.5 85"
+        d="M10 12.6a7.4 7.4 0 0 1 7.4 7.4M10 7a13 13 0 0 1 13 13"
         fill="none"
         stroke={colors.onHero}
-        strokeWidth={11}
+        strokeWidth={2.4}
         strokeLinecap="round"
       />
     </Svg>
