@@ -10,6 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { formatList } from '@/lib/format/text';
 import { formatRelativeTime } from '@/lib/format/time';
 import { listEnabledChannels } from '@/lib/patterns/signature';
+import { hasChannelOn } from '@/lib/routing/decideAction';
 import { PHONE_CALLS_PACKAGE } from '@/lib/routing/phoneCalls';
 import type { AppRule, RoutingRule } from '@/lib/routing/schema';
 import { selectEffectiveRoutingRule } from '@/store/ruleSelectors';
@@ -18,7 +19,7 @@ const CHANNEL_ICON_SIZE = 28;
 
 /** The setting that most changes how the app alerts, or null when it has none. */
 function describeBehavior(t: TFunction, appRule: AppRule, routingRule: RoutingRule): string | null {
-  if (listEnabledChannels(routingRule).length === 0) return t('home.status.allChannelsOff');
+  if (!hasChannelOn(routingRule)) return t('home.status.allChannelsOff');
   if (routingRule.minUrgency === 'critical') return t('home.status.onlyCritical');
   if (routingRule.minUrgency === 'high') return t('home.status.onlyUrgent');
   if (appRule.packageName === PHONE_CALLS_PACKAGE && appRule.repeatsWhileRinging) {

@@ -24,6 +24,13 @@ export function hasChannelOn({ flashOn, vibrateOn, soundOn }: RoutingRule): bool
   return flashOn || vibrateOn || soundOn;
 }
 
+export function getHoldReason(
+  quietReason: HoldReason | null,
+  dnd: { respectsDnd: boolean; isBlockedByDnd: boolean },
+): HoldReason | null {
+  return quietReason ?? (dnd.respectsDnd && dnd.isBlockedByDnd ? 'doNotDisturb' : null);
+}
+
 function isInCooldown({ urgency, isRinging, cooldownUrgency }: DecisionInput): boolean {
   return cooldownUrgency !== null && !isRinging && !isLessUrgent(cooldownUrgency, urgency);
 }

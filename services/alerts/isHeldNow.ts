@@ -1,4 +1,4 @@
-import { isCriticalAlert } from '@/lib/routing/decideAction';
+import { getHoldReason, isCriticalAlert } from '@/lib/routing/decideAction';
 import type { AppRule } from '@/lib/routing/schema';
 import type { Urgency } from '@/lib/urgency/urgency';
 import type { RootState } from '@/store';
@@ -17,6 +17,6 @@ export function isHeldNow(
   schedule: AlertSchedule,
 ): boolean {
   if (isCriticalAlert({ urgency, isCriticalApp: appRule.isCritical })) return false;
-  if (settings.respectsDnd && isBlockedByDnd) return true;
-  return schedule.getCurrentSchedule().quietReason !== null;
+  const { quietReason } = schedule.getCurrentSchedule();
+  return getHoldReason(quietReason, { respectsDnd: settings.respectsDnd, isBlockedByDnd }) !== null;
 }

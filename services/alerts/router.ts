@@ -5,7 +5,7 @@ import { hashText } from '@/lib/notifications/hashText';
 import { MAX_RINGING_MS } from '@/lib/notifications/keyState';
 import { isMutedByKeywords, listKeywords, type KeywordLists } from '@/lib/notifications/keywords';
 import type { PostedNotification } from '@/lib/notifications/postedNotification';
-import { decideAction, type HoldReason } from '@/lib/routing/decideAction';
+import { decideAction, getHoldReason, type HoldReason } from '@/lib/routing/decideAction';
 import type { AppRule } from '@/lib/routing/schema';
 import { getLocalTime } from '@/lib/schedule/localTime';
 import { getHourBucket, scoreUrgency, type UrgencyFeatures } from '@/lib/urgency/score';
@@ -94,14 +94,14 @@ export function createRouter(
       hasCriticalKeyword: matches.criticalKeywords.length > 0,
     };
     const { urgency, parts } = scoreUrgency(features, selectWeightsByKey(state));
-    const isBlockedByDnd = settings.respectsDnd && post.isBlockedByDnd;
+    const dnd = { respectsDnd: settings.respectsDnd, isBlockedByDnd: post.isBlockedByDnd };
     const decision = decideAction({
       urgency,
       isRinging,
       routingRule,
       isCriticalApp: appRule.isCritical,
       isMutedByKeyword: isMutedByKeywords(matches),
-      holdReason: quietReason ?? (isBlockedByDnd ? 'doNotDisturb' : null),
+      holdReason: getHoldReason(quietReason, dnd),
       cooldownUrgency: getCooldownUrgency(appRule),
     });
 
