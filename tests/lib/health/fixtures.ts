@@ -2,7 +2,6 @@ import type { DeviceStatus, PermissionStates } from '@/lib/health/deviceStatus';
 import { INITIAL_HEALTH_STATE, type HealthState } from '@/lib/health/schema';
 
 export const NOW = Date.UTC(2026, 2, 4, 14);
-export const MINUTE_MS = 60_000;
 
 export type DeviceOverrides = Partial<Omit<DeviceStatus, 'permissions'>> & {
   permissions?: Partial<PermissionStates>;

@@ -1,5 +1,6 @@
 import { acknowledgeOutage, recordWarning, trackProblem } from '@/lib/health/outage';
-import { MINUTE_MS, NOW } from './fixtures';
+import { MINUTE_MS } from '@/lib/schedule/interval';
+import { NOW } from './fixtures';
 
 const disconnectOutage = trackProblem(null, 'listenerDisconnected', NOW);
 

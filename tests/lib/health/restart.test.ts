@@ -1,6 +1,7 @@
 import type { ProcessInfo } from '@/lib/health/deviceStatus';
 import { detectRestart } from '@/lib/health/restart';
-import { createHealthState, MINUTE_MS, NOW } from './fixtures';
+import { MINUTE_MS } from '@/lib/schedule/interval';
+import { createHealthState, NOW } from './fixtures';
 
 function createProcessInfo(overrides: Partial<ProcessInfo>): ProcessInfo {
   return { bootCount: 1, bootedAt: 0, lastExitReason: null, lastExitAt: null, ...overrides };

@@ -1,5 +1,6 @@
 import { findHealthProblem, getHealthStatus } from '@/lib/health/status';
-import { createDeviceStatus, createHealthState, MINUTE_MS, NOW } from './fixtures';
+import { MINUTE_MS } from '@/lib/schedule/interval';
+import { createDeviceStatus, createHealthState, NOW } from './fixtures';
 
 const CONFIRMATION_FIELDS = ['bootConfirmedAt', 'listenerConfirmedAt', 'serviceConfirmedAt'];
 

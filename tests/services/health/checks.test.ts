@@ -1,5 +1,6 @@
 import { FRESH_INSTALL, startSimulatedApp } from '@/dev/simulatedApp';
-import { getStatus, MINUTE_MS, startWithRule } from './helpers';
+import { MINUTE_MS } from '@/lib/schedule/interval';
+import { getStatus, startWithRule } from './helpers';
 
 const CHECKS_PER_DAY = 288;
 

@@ -1,5 +1,6 @@
 import type { SimulatedApp } from '@/dev/simulatedApp';
-import { MINUTE_MS, packageName, readMessages, startWithRule } from './helpers';
+import { MINUTE_MS } from '@/lib/schedule/interval';
+import { packageName, readMessages, startWithRule } from './helpers';
 
 async function playAlert(app: SimulatedApp) {
   await app.postNotification({ packageName });

@@ -4,7 +4,6 @@ import { startSimulatedApp, type SimulatedApp, type SimulatedAppOptions } from '
 import type { LogEntryType } from '@/lib/activity/schema';
 import { getHealthStatus } from '@/lib/health/status';
 
-export const MINUTE_MS = 60_000;
 export const { packageName } = SAMPLE_APPS.messages;
 
 /** Starts at 12:00 local time, with one rule for Messages. */

@@ -1,6 +1,7 @@
 import type { SimulatedApp } from '@/dev/simulatedApp';
 import { WARNING_PATTERNS } from '@/lib/patterns/noticePatterns';
-import { MINUTE_MS, readMessages, startWithRule } from './helpers';
+import { MINUTE_MS } from '@/lib/schedule/interval';
+import { readMessages, startWithRule } from './helpers';
 
 async function revokeAccess(app: SimulatedApp) {
   app.phone.revokePermission('notificationAccess');

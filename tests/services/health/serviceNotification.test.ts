@@ -1,4 +1,5 @@
-import { MINUTE_MS, packageName, startWithRule } from './helpers';
+import { MINUTE_MS } from '@/lib/schedule/interval';
+import { packageName, startWithRule } from './helpers';
 
 test('shows the number of apps and the context while idle', async () => {
   const app = await startWithRule();
