@@ -1,4 +1,5 @@
 import type { i18n } from 'i18next';
+import { cacheTranslations } from '@/locales/cacheTranslations';
 import { createI18n } from '@/locales/createI18n';
 import type { Ports } from '@/ports';
 import { allDataDeleted, createStore, type AppStore } from '@/store';
@@ -47,7 +48,7 @@ export interface Runtime {
 
 export function createRuntime(ports: Ports): Runtime {
   const i18n = createI18n();
-  const { t } = i18n;
+  const t = cacheTranslations(i18n.t);
   const store = createStore(ports.device.getStatus());
   const tasks = createTaskTracker(ports.clock, logUnexpectedError);
   const alarm = createAlarm(ports.device);

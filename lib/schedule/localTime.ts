@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { DateTime, Info } from 'luxon';
 import { MINUTE_MS } from './interval';
 
@@ -18,8 +19,14 @@ export function getUtcOffsetMs(time: number, zone: string): number {
   return offsetMinutes * MINUTE_MS;
 }
 
+/** Every zone changes its offset on a quarter hour of UTC, so one lookup serves the quarter. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const getQuarterHourOffsetMs = lruMemoize(getUtcOffsetMs);
+
 export function getLocalTime(time: number, zone: string): LocalTime {
-  const shiftedDate = new Date(time + getUtcOffsetMs(time, zone));
+  const shiftedDate = new Date(
+    time + getQuarterHourOffsetMs(time - (time % QUARTER_HOUR_MS), zone),
+  );
   return {
     date: shiftedDate.toISOString().slice(0, 10),
     weekday: shiftedDate.getUTCDay(),
